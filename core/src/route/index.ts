@@ -1,0 +1,3 @@
+export * from './distance';
+export * from './hikingTime';
+export * from './routeShape';

@@ -1,0 +1,3 @@
+export * from './characters';
+export * from './formatText';
+export * from './validateName';
