@@ -1,1 +1,4 @@
-export {};
+export * from './history';
+export * from './limits';
+export * from './links';
+export * from './types';
