@@ -31,6 +31,8 @@ export interface Mountain extends Coordinate {
     usualClosureMonths: number[];
     /** Dated second-hand reports, never the current status. */
     closureReports: string[];
+    /** The entry of `closureReports` with no reported reopening, and the routes it covers. */
+    unresolvedClosure: { report: string; routeIds: string[] } | null;
     hazards: string[];
     /** Last reported alert level (1–4); null when no level is published for the mountain. */
     lastKnownAlertLevel: { level: number; asOf: CalendarDate } | null;
