@@ -1,0 +1,131 @@
+import { CHECKPOINT_KINDS, type Checkpoint, type CheckpointKind } from '../content';
+import { measureDistanceM } from '../route';
+import { MAX_NAME_LENGTH, truncateCharacters } from '../text';
+import { findFarthestSample, locateOnTrack } from './geometry';
+import { getTrackEnds } from './measureTrack';
+import { getAccessLimits, getBundledRoutes } from './mountainRules';
+import { roundDegrees, roundToKilometers } from './simplifyTrack';
+import type { TrackSample, Waypoint } from './types';
+
+export const MAX_CHECKPOINT_OFFSET_M = 100;
+/** A checkpoint within this distance along the line of an end names that end. */
+const END_RADIUS_KM = 0.05;
+/** Bounds the cost of a file that also holds a whole collection of points of interest. */
+const MAX_WAYPOINT_COUNT = 200;
+
+// English and Indonesian terms. The first match decides.
+const KIND_PATTERNS: [CheckpointKind, RegExp][] = [
+    ['basecamp', /\bbase ?camp\b/i],
+    ['secondary_summit', /\b(puncak|summit|peak)\b/i],
+    ['camp', /\b(camp(site|ing|ground)?|kemah)\b/i],
+    ['post', /\b(post?\s?\d+|pos|shelter)\b/i],
+    ['water', /\b(mata air|sumber air|water source|spring)\b/i],
+];
+
+type Landmark = Omit<Checkpoint, 'elevationM' | 'distanceKm'>;
+
+function toLandmarks({ name, type, lat, lon }: Waypoint): Landmark[] {
+    if (name === null) {
+        return [];
+    }
+    const kind =
+        CHECKPOINT_KINDS.find((candidate) => candidate === type) ??
+        KIND_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ??
+        'landmark';
+    return [{ name: truncateCharacters(name, MAX_NAME_LENGTH), kind, lat, lon, hasWater: null }];
+}
+
+function createCheckpoint(landmark: Landmark, sample: TrackSample): Checkpoint {
+    return {
+        name: landmark.name,
+        kind: landmark.kind,
+        lat: roundDegrees(landmark.lat),
+        lon: roundDegrees(landmark.lon),
+        elevationM: sample.elevationM === null ? null : Math.round(sample.elevationM),
+        distanceKm: roundToKilometers(sample.distanceM),
+        hasWater: landmark.hasWater,
+    };
+}
+
+function locateLandmarks(landmarks: Landmark[], samples: TrackSample[]): Checkpoint[] {
+    const { start } = getTrackEnds(samples);
+    const reachM = measureDistanceM(start, findFarthestSample(samples, start));
+    return landmarks
+        .filter((landmark) => measureDistanceM(start, landmark) <= reachM + MAX_CHECKPOINT_OFFSET_M)
+        .slice(0, MAX_WAYPOINT_COUNT)
+        .flatMap((landmark) => {
+            const { sample, offsetM } = locateOnTrack(samples, landmark);
+            return offsetM <= MAX_CHECKPOINT_OFFSET_M ? [createCheckpoint(landmark, sample)] : [];
+        });
+}
+
+/** Trails that share a section list the same checkpoint, and a file may mark one twice. */
+function removeDuplicates(checkpoints: Checkpoint[]): Checkpoint[] {
+    const isSame = (first: Checkpoint, second: Checkpoint) =>
+        first.distanceKm === second.distanceKm ||
+        (first.name === second.name && measureDistanceM(first, second) <= MAX_CHECKPOINT_OFFSET_M);
+    return checkpoints.filter(
+        (checkpoint, index) =>
+            !checkpoints.slice(0, index).some((other) => isSame(other, checkpoint)),
+    );
+}
+
+/** Trips and access limits refer to a checkpoint by its name. */
+function numberRepeatedNames(checkpoints: Checkpoint[]): Checkpoint[] {
+    const usedNames = new Set<string>();
+    return checkpoints.map((checkpoint) => {
+        let name = checkpoint.name;
+        for (let count = 2; usedNames.has(name); count += 1) {
+            name = `${checkpoint.name} (${count})`;
+        }
+        usedNames.add(name);
+        return { ...checkpoint, name };
+    });
+}
+
+function createEndCheckpoint(sample: TrackSample, name: string, kind: CheckpointKind): Checkpoint {
+    return createCheckpoint(
+        { name, kind, lat: sample.lat, lon: sample.lon, hasWater: null },
+        sample,
+    );
+}
+
+function addEnds(located: Checkpoint[], samples: TrackSample[], reachesSummit: boolean) {
+    const { start, end } = getTrackEnds(samples);
+    const lengthKm = roundToKilometers(end.distanceM);
+    const middle = [...located].sort((first, second) => first.distanceKm - second.distanceKm);
+    const first = (middle[0]?.distanceKm ?? Infinity) <= END_RADIUS_KM ? middle.shift() : undefined;
+    const last =
+        (middle.at(-1)?.distanceKm ?? -Infinity) >= lengthKm - END_RADIUS_KM
+            ? middle.pop()
+            : undefined;
+    return [
+        createEndCheckpoint(start, first?.name ?? 'Start', first?.kind ?? 'trailhead'),
+        ...middle,
+        reachesSummit
+            ? createEndCheckpoint(end, last?.name ?? 'Summit', 'summit')
+            : createEndCheckpoint(end, last?.name ?? 'End of track', last?.kind ?? 'landmark'),
+    ];
+}
+
+interface CheckpointSources {
+    samples: TrackSample[];
+    waypoints: Waypoint[];
+    mountainId: string;
+    reachesSummit: boolean;
+}
+
+/**
+ * The line's two ends and the named waypoints near it. A file without such waypoints takes the
+ * mountain's bundled checkpoints that its line passes, so an itinerary can still propose camps.
+ */
+export function buildCheckpoints(sources: CheckpointSources): Checkpoint[] {
+    const { samples, waypoints, mountainId, reachesSummit } = sources;
+    const fromFile = locateLandmarks(waypoints.flatMap(toLandmarks), samples);
+    const bundled = getBundledRoutes(mountainId).flatMap((route) => route.checkpoints);
+    const located = removeDuplicates([
+        ...locateLandmarks(getAccessLimits(mountainId), samples),
+        ...(fromFile.length > 0 ? fromFile : locateLandmarks(bundled, samples)),
+    ]);
+    return numberRepeatedNames(addEnds(located, samples, reachesSummit));
+}
