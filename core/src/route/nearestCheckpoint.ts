@@ -1,7 +1,7 @@
 import type { Checkpoint, Coordinate, Route } from '../content';
 import { measureDistanceM } from './distance';
 import { measureDistanceToSegment } from './geometry';
-import { projectToMeters } from './projection';
+import { projectToMeters, toCoordinate } from './projection';
 import { getRouteLines } from './routeShape';
 
 /** An overview line strays up to 900 m from the trail; the rest allows for GPS error. */
@@ -20,7 +20,7 @@ export interface NearestCheckpoint {
 function isNearRouteLine(route: Route, coordinate: Coordinate): boolean {
     const toleranceM = route.track ? TRACK_TOLERANCE_M : OVERVIEW_TOLERANCE_M;
     return getRouteLines(route).some((line) => {
-        const points = line.map(([lat, lon]) => projectToMeters({ lat, lon }, coordinate));
+        const points = line.map((latLon) => projectToMeters(toCoordinate(latLon), coordinate));
         return points.some(
             (point, index) =>
                 measureDistanceToSegment({ x: 0, y: 0 }, point, points[index + 1] ?? point) <=

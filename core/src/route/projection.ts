@@ -1,8 +1,12 @@
-import type { Coordinate } from '../content';
+import type { Coordinate, LatLon } from '../content';
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from './distance';
 import type { Point } from './geometry';
 
-export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+export function toCoordinate([lat, lon]: LatLon): Coordinate {
+    return { lat, lon };
+}
 
 /**
  * Equirectangular projection to meters east (x) and south (y) of `origin`. Its distortion is
