@@ -1,4 +1,6 @@
 export * from './history';
 export * from './limits';
 export * from './links';
+export * from './standardReplies';
+export * from './suggestedQuestions';
 export * from './types';
