@@ -9,7 +9,6 @@ export function handleBodyError(
     _request: Request,
     response: Response,
     // Express recognises an error handler by its four parameters.
-    // eslint-disable-next-line @typescript-eslint/no-unused-vars
     _next: NextFunction,
 ): void {
     const statusCode = error.status ?? 400;
