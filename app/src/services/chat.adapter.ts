@@ -2,8 +2,7 @@ import { CHAT_INTENTS, MAX_REPLY_LENGTH, countCharacters, sanitizeLinks } from '
 import axios from 'axios';
 import * as v from 'valibot';
 import type { ChatService } from './chat.service';
-
-const DEFAULT_TIMEOUT_MS = 10_000;
+import { DEFAULT_TIMEOUT_MS, runWithDeadline } from './runWithDeadline';
 
 const replySchema = v.object({
     text: v.pipe(
@@ -34,19 +33,10 @@ export function createChatService({
             if (!baseUrl) {
                 throw new Error('baseUrl is not set: configure EXPO_PUBLIC_API_URL');
             }
-            // On iOS, axios's `timeout` sets an idle interval rather than a deadline.
-            const controller = new AbortController();
-            const timer = setTimeout(() => controller.abort(), timeoutMs);
-            try {
-                const response = await axios.post(
-                    '/chat',
-                    { messages: turns },
-                    { baseURL: baseUrl, signal: controller.signal },
-                );
-                return v.parse(replySchema, response.data);
-            } finally {
-                clearTimeout(timer);
-            }
+            const response = await runWithDeadline(timeoutMs, (signal) =>
+                axios.post('/chat', { messages: turns }, { baseURL: baseUrl, signal }),
+            );
+            return v.parse(replySchema, response.data);
         },
     };
 }
