@@ -1,7 +1,7 @@
 import MiniSearch from 'minisearch';
 import { gearItems, topics, type ContentLink } from '../content';
 import { createLazyGetter } from './createLazyGetter';
-import { splitWords } from './splitText';
+import { splitWords } from './splitWords';
 
 const getGuideIndex = createLazyGetter(() => {
     const index = new MiniSearch({

@@ -1,7 +1,7 @@
 import MiniSearch from 'minisearch';
 import { getMountain, mountains, routes, type Mountain } from '../content';
 import { createLazyGetter } from './createLazyGetter';
-import { splitWords } from './splitText';
+import { splitWords } from './splitWords';
 
 const getMountainIndex = createLazyGetter(() => {
     const index = new MiniSearch({ fields: ['name', 'province', 'routes'], tokenize: splitWords });

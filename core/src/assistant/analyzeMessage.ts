@@ -1,0 +1,77 @@
+import words from '../../content/vocabulary/words.json';
+import { createLazyGetter } from './createLazyGetter';
+import { appendToGroup, createLexicon } from './matching/lexicon';
+import {
+    findPhrases,
+    indexPhrases,
+    isOverlapping,
+    type PhraseGroup,
+    type PhraseMatch,
+} from './matching/phrases';
+import { tokenize, type Language } from './matching/tokenize';
+import {
+    exceptionPhrases,
+    listCueGroups,
+    listSignGroups,
+    listSubjectGroups,
+    type Cue,
+    type Sign,
+    type Subject,
+} from './vocabulary';
+
+export interface MessageAnalysis {
+    signs: PhraseMatch<Sign>[];
+    cues: PhraseMatch<Cue>[];
+    subjects: PhraseMatch<Subject>[];
+    mentionsHiking: boolean;
+}
+
+function createLanguage(groups: PhraseGroup<unknown>[]): Language {
+    const classNamesByWord = new Map<string, string[]>();
+    for (const [className, members] of Object.entries(words.classes)) {
+        members.split(' ').forEach((word) => appendToGroup(classNamesByWord, word, className));
+    }
+    const phraseWords = groups
+        .flatMap(({ phrases }) => phrases)
+        .join(' ')
+        .split(/[ |]/);
+    const knownWords = new Set([
+        ...phraseWords,
+        ...classNamesByWord.keys(),
+        ...words.commonWords.split(' '),
+    ]);
+    return {
+        lexicon: createLexicon(knownWords),
+        classNamesByWord,
+        fillers: new Set(words.fillers.split(' ')),
+    };
+}
+
+const getIndexes = createLazyGetter(() => {
+    const signGroups = listSignGroups();
+    const cueGroups = listCueGroups();
+    const subjectGroups = listSubjectGroups();
+    const exceptionGroup = { phrases: exceptionPhrases, meaning: null };
+    return {
+        language: createLanguage([...signGroups, ...cueGroups, ...subjectGroups, exceptionGroup]),
+        signIndex: indexPhrases(signGroups),
+        cueIndex: indexPhrases(cueGroups),
+        subjectIndex: indexPhrases(subjectGroups),
+        exceptionIndex: indexPhrases([exceptionGroup]),
+    };
+});
+
+/** Finds the vocabulary's phrases in `text`, less the signs and cues inside an exception. */
+export function analyzeMessage(text: string): MessageAnalysis {
+    const { language, signIndex, cueIndex, subjectIndex, exceptionIndex } = getIndexes();
+    const tokens = tokenize(language, text);
+    const exceptions = findPhrases(exceptionIndex, tokens);
+    const isLiteral = (match: PhraseMatch<unknown>) =>
+        !exceptions.some((exception) => isOverlapping(exception, match));
+    return {
+        signs: findPhrases(signIndex, tokens).filter(isLiteral),
+        cues: findPhrases(cueIndex, tokens).filter(isLiteral),
+        subjects: findPhrases(subjectIndex, tokens),
+        mentionsHiking: tokens.some(({ terms }) => terms.includes('$hike')),
+    };
+}
