@@ -5,15 +5,15 @@ import type { GpxDocument, TrackPoint, TrackSegment, Waypoint } from './types';
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
 const MAX_QUOTED_VALUE_LENGTH = 20;
-const DECIMAL_PATTERN = /^\s*[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?\s*$/i;
 /** From a copyright sign to the end of its sentence. */
 const COPYRIGHT_PATTERN = /(©|\(c\)).+?(?=\.\s|\.?$)/im;
 
 type Attributes = Record<string, string | undefined>;
 
-/** NaN unless `text` is a decimal number. `Number` alone reads an empty string as 0. */
+/** NaN unless `text` is a decimal number. `Number` accepts "", and `parseFloat` "8,4". */
 function parseDecimal(text: string): number {
-    return DECIMAL_PATTERN.test(text) ? Number(text) : NaN;
+    const value = Number(text);
+    return value === parseFloat(text) ? value : NaN;
 }
 
 /** Devices write values such as NaN and -32768 when they have no reading. */

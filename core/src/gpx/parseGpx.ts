@@ -8,8 +8,19 @@ const CHUNK_LENGTH = 64 * 1024;
 const ROOT_PATH = '/gpx';
 const ROOT_END_TAG_PATTERN = /<\/([\w.-]+:)?gpx\s*>/;
 
-function removePrefix(qualifiedName: string): string {
-    return qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+/** One node per distinct element path, so that a path is built once and not for every point. */
+interface PathNode {
+    /** Without namespace prefixes, such as "/gpx/trk/name". */
+    path: string;
+    parent: PathNode | null;
+    children: Map<string, PathNode>;
+}
+
+function addChildNode(parent: PathNode, qualifiedName: string): PathNode {
+    const localName = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+    const child: PathNode = { path: `${parent.path}/${localName}`, parent, children: new Map() };
+    parent.children.set(qualifiedName, child);
+    return child;
 }
 
 function diagnoseSyntaxError(xml: string, lineNumber: number | null): GpxError {
@@ -33,8 +44,7 @@ export function* parseGpxInChunks(fileText: string): Generator<number, GpxDocume
     // Namespace checks stay off, because apps use extension prefixes that they never declare.
     const parser = new SaxesParser({ xmlns: false });
     const builder = new GpxBuilder(() => parser.line);
-    const parentPaths: string[] = [];
-    let path = '';
+    let node: PathNode = { path: '', parent: null, children: new Map() };
     let text = '';
     let hasRoot = false;
     let isAtEnd = false;
@@ -45,18 +55,17 @@ export function* parseGpxInChunks(fileText: string): Generator<number, GpxDocume
     parser.on('text', appendText);
     parser.on('cdata', appendText);
     parser.on('opentag', ({ name, attributes }) => {
-        parentPaths.push(path);
-        path = `${path}/${removePrefix(name)}`;
+        node = node.children.get(name) ?? addChildNode(node, name);
         text = '';
-        if (!hasRoot && path !== ROOT_PATH) {
+        if (!hasRoot && node.path !== ROOT_PATH) {
             throw new GpxError('notGpx');
         }
         hasRoot = true;
-        builder.openElement(path, attributes);
+        builder.openElement(node.path, attributes);
     });
     parser.on('closetag', () => {
-        builder.closeElement(path, text);
-        path = parentPaths.pop() ?? '';
+        builder.closeElement(node.path, text);
+        node = node.parent ?? node;
     });
     parser.on('doctype', (doctype) => {
         if (doctype.includes('<!ENTITY')) {
