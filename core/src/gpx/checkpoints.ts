@@ -1,7 +1,7 @@
 import { CHECKPOINT_KINDS, type Checkpoint, type CheckpointKind } from '../content';
 import { measureDistanceM } from '../route';
 import { MAX_NAME_LENGTH, truncateCharacters } from '../text';
-import { findFarthestSample, locateOnTrack } from './geometry';
+import { findFarthestSample, locateOnTrack } from './trackSearch';
 import { getTrackEnds } from './measureTrack';
 import { getAccessLimits, getBundledRoutes } from './mountainRules';
 import { roundDegrees, roundToKilometers } from './simplifyTrack';
@@ -90,7 +90,7 @@ function createEndCheckpoint(sample: TrackSample, name: string, kind: Checkpoint
     );
 }
 
-function addEnds(located: Checkpoint[], samples: TrackSample[], reachesSummit: boolean) {
+function addEnds(located: Checkpoint[], samples: TrackSample[], endsAtSummit: boolean) {
     const { start, end } = getTrackEnds(samples);
     const lengthKm = roundToKilometers(end.distanceM);
     const middle = [...located].sort((first, second) => first.distanceKm - second.distanceKm);
@@ -102,7 +102,7 @@ function addEnds(located: Checkpoint[], samples: TrackSample[], reachesSummit: b
     return [
         createEndCheckpoint(start, first?.name ?? 'Start', first?.kind ?? 'trailhead'),
         ...middle,
-        reachesSummit
+        endsAtSummit
             ? createEndCheckpoint(end, last?.name ?? 'Summit', 'summit')
             : createEndCheckpoint(end, last?.name ?? 'End of track', last?.kind ?? 'landmark'),
     ];
@@ -112,7 +112,7 @@ interface CheckpointSources {
     samples: TrackSample[];
     waypoints: Waypoint[];
     mountainId: string;
-    reachesSummit: boolean;
+    endsAtSummit: boolean;
 }
 
 /**
@@ -120,12 +120,12 @@ interface CheckpointSources {
  * mountain's bundled checkpoints that its line passes, so an itinerary can still propose camps.
  */
 export function buildCheckpoints(sources: CheckpointSources): Checkpoint[] {
-    const { samples, waypoints, mountainId, reachesSummit } = sources;
+    const { samples, waypoints, mountainId, endsAtSummit } = sources;
     const fromFile = locateLandmarks(waypoints.flatMap(toLandmarks), samples);
     const bundled = getBundledRoutes(mountainId).flatMap((route) => route.checkpoints);
     const located = removeDuplicates([
         ...locateLandmarks(getAccessLimits(mountainId), samples),
         ...(fromFile.length > 0 ? fromFile : locateLandmarks(bundled, samples)),
     ]);
-    return numberRepeatedNames(addEnds(located, samples, reachesSummit));
+    return numberRepeatedNames(addEnds(located, samples, endsAtSummit));
 }

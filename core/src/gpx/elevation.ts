@@ -1,3 +1,4 @@
+import { interpolate } from '../route';
 import type { TrackSample } from './types';
 
 /** A change of direction smaller than this is sensor noise, not a climb or a descent. */
@@ -74,7 +75,7 @@ export function measureGainM(readings: ElevationSample[]): number {
 function interpolateElevationM(from: ElevationSample, to: ElevationSample, distanceM: number) {
     const spanM = to.distanceM - from.distanceM;
     const fraction = spanM > 0 ? (distanceM - from.distanceM) / spanM : 0;
-    return from.elevationM + fraction * (to.elevationM - from.elevationM);
+    return interpolate(from.elevationM, to.elevationM, fraction);
 }
 
 /** Gives every sample an elevation, or none when the readings cover too little of the track. */

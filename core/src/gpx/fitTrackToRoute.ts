@@ -1,7 +1,7 @@
 import { getMountain, type Route } from '../content';
 import { formatKilometers, formatMeters } from '../text';
 import { MAX_CHECKPOINT_OFFSET_M } from './checkpoints';
-import { locateOnTrack } from './geometry';
+import { locateOnTrack } from './trackSearch';
 import { getTrackEnds, remeasureTrack } from './measureTrack';
 import { orientTrack } from './orientTrack';
 import { simplifyTrack, toRouteLine } from './simplifyTrack';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { getRouteLines } from '../route';
 import { validateName } from '../text';
-import { exportGpx } from './exportGpx';
+import { serializeGpx } from './serializeGpx';
 import { parseGpx } from './parseGpx';
 import { decodeRoute, encodeRoute, storedRouteSchema } from './storedRoute';
 import {
@@ -55,7 +55,7 @@ describe('export then import', () => {
         const property = fc.property(nameArbitrary, ascentArbitrary, (name, offsets) => {
             const route = { ...importSegments([buildSegment(offsets)]).route, name };
 
-            expect(importGpx(exportGpx(route)).route).toMatchObject({
+            expect(importGpx(serializeGpx(route)).route).toMatchObject({
                 name,
                 path: route.path,
                 gainM: route.gainM,
@@ -69,7 +69,7 @@ describe('export then import', () => {
     it('keeps the lines of any route', () => {
         const property = fc.property(recordingArbitrary, (segments) => {
             const { route } = importSegments(segments);
-            const lines = parseGpx(exportGpx(route)).segments.map((segment) =>
+            const lines = parseGpx(serializeGpx(route)).segments.map((segment) =>
                 segment.map(({ lat, lon }) => [lat, lon]),
             );
 

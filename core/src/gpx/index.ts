@@ -1,10 +1,10 @@
-export * from './exportGpx';
 export * from './fitTrackToRoute';
 export * from './gpxError';
 export { measureTrack } from './measureTrack';
 export type { ImportedRoute } from './mountainRules';
 export * from './parseGpx';
 export * from './routeDraft';
+export * from './serializeGpx';
 export * from './storageLimits';
 export * from './storedRoute';
 export type { GpxDocument, TrackPoint, TrackSegment, Waypoint } from './types';

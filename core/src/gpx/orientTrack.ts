@@ -1,7 +1,7 @@
 import type { Coordinate } from '../content';
 import { measureDistanceM } from '../route';
 import { fillElevations } from './elevation';
-import { findFarthestSample, findMaxBy, locateOnTrack } from './geometry';
+import { findFarthestSample, findMaxBy, locateOnTrack } from './trackSearch';
 import { GpxError } from './gpxError';
 import { flattenTrack, getTrackEnds, remeasureTrack } from './measureTrack';
 import type { TrackSample, TrackSegment } from './types';

@@ -4,6 +4,7 @@ import { parseGpx } from './parseGpx';
 import { createRouteDraft, validateGain } from './routeDraft';
 import {
     buildGpx,
+    buildPoint,
     buildProfileSegment,
     buildSegment,
     buildSummitClimb,
@@ -35,6 +36,13 @@ describe('createRouteDraft', () => {
         const draft = importSegments([buildProfileSegment([1000, 2000, 1200], 3000)]);
 
         expect(draft.notices).toEqual(['traverse']);
+    });
+
+    it('reaches the summit when the line continues past it', () => {
+        const climb = buildSummitClimb();
+        const beyondSummit = buildPoint([0, 500, 3600], climb.at(-1));
+
+        expect(importSegments([[...climb, beyondSummit]]).route.reachesSummit).toBe(true);
     });
 
     it('interpolates missing elevations in the profile', () => {

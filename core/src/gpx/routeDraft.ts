@@ -2,7 +2,7 @@ import { getMountain, mountains, type Mountain } from '../content';
 import { measureDistanceM } from '../route';
 import { MAX_NAME_LENGTH, truncateCharacters } from '../text';
 import { buildCheckpoints } from './checkpoints';
-import { findMaxBy, locateOnTrack } from './geometry';
+import { findMaxBy, locateOnTrack } from './trackSearch';
 import { getTrackEnds, measureSamples } from './measureTrack';
 import { applyMountainRules, type ImportedRoute } from './mountainRules';
 import { findHighestSample, orientTrack } from './orientTrack';
@@ -76,7 +76,7 @@ export function createRouteDraft(
     const { samples: fullSamples, isCut, isReversed } = orientTrack(document.segments, mountain);
     const samples = simplifyTrack(fullSamples);
     const { end } = getTrackEnds(samples);
-    const reachesSummit = measureDistanceM(end, mountain) <= SUMMIT_RADIUS_M;
+    const endsAtSummit = measureDistanceM(end, mountain) <= SUMMIT_RADIUS_M;
     const credit = document.credit && truncateCharacters(document.credit, MAX_CREDIT_LENGTH);
     const { waypoints } = document;
     const route = applyMountainRules({
@@ -85,8 +85,8 @@ export function createRouteDraft(
         name: suggestRouteName(document, fileName),
         distanceKm: roundToKilometers(end.distanceM),
         gainM: Math.round(measureSamples(fullSamples).gainM),
-        reachesSummit,
-        checkpoints: buildCheckpoints({ samples, waypoints, mountainId, reachesSummit }),
+        reachesSummit: locateOnTrack(samples, mountain).offsetM <= SUMMIT_RADIUS_M,
+        checkpoints: buildCheckpoints({ samples, waypoints, mountainId, endsAtSummit }),
         ...toRouteLine(samples, credit),
     });
     const noticeFlags: [ImportNotice, boolean][] = [

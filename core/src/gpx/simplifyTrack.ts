@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 import type { LatLon, ProfilePoint, Route, RouteTrack } from '../content';
+import { projectToMeters } from '../route/projection';
 import { hasElevation } from './elevation';
-import { createProjection } from './geometry';
 import { getTrackEnds, splitTrack } from './measureTrack';
 import type { TrackSample } from './types';
 
@@ -31,9 +31,9 @@ export function roundToKilometers(distanceM: number): number {
 
 /** Omits the first sample, which is also the last of the previous window. */
 function simplifyWindow(samples: TrackSample[]): TrackSample[] {
-    const project = createProjection(getTrackEnds(samples).start);
+    const { start } = getTrackEnds(samples);
     const plan = samples.map((sample) => {
-        const { x, y } = project(sample);
+        const { x, y } = projectToMeters(sample, start);
         return { x, y, sample };
     });
     const profile = samples.map((sample) => ({

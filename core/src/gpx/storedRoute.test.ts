@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { locateOnTrack } from './geometry';
+import { locateOnTrack } from './trackSearch';
 import { flattenTrack, measureTrack } from './measureTrack';
 import { validateRouteSize } from './storageLimits';
 import { decodeRoute, encodeRoute, storedRouteSchema } from './storedRoute';

@@ -13,7 +13,10 @@ const ORIGIN: Coordinate = { lat: -8.48, lon: 116.46 };
 /** Meters east and north of an origin, and an optional elevation. */
 export type Offset = [eastM: number, northM: number, elevationM?: number | null];
 
-export function buildPoint([eastM, northM, elevationM]: Offset, origin = ORIGIN): TrackPoint {
+export function buildPoint(
+    [eastM, northM, elevationM]: Offset,
+    origin: Coordinate = ORIGIN,
+): TrackPoint {
     return {
         lat: origin.lat + northM / METERS_PER_DEGREE,
         lon: origin.lon + eastM / METERS_PER_DEGREE / Math.cos(origin.lat * RADIANS_PER_DEGREE),
@@ -21,7 +24,7 @@ export function buildPoint([eastM, northM, elevationM]: Offset, origin = ORIGIN)
     };
 }
 
-export function buildSegment(offsets: Offset[], origin = ORIGIN): TrackSegment {
+export function buildSegment(offsets: Offset[], origin: Coordinate = ORIGIN): TrackSegment {
     return offsets.map((offset) => buildPoint(offset, origin));
 }
 

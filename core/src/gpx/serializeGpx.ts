@@ -59,7 +59,7 @@ function formatTrack(route: Route): string[] {
 }
 
 /** Serializes a route as GPX 1.1. */
-export function exportGpx(route: Route): string {
+export function serializeGpx(route: Route): string {
     return [
         '<?xml version="1.0" encoding="UTF-8"?>',
         '<gpx version="1.1" creator="Puncak" xmlns="http://www.topografix.com/GPX/1/1">',

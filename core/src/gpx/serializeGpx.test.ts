@@ -1,6 +1,6 @@
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import { routes } from '../content';
-import { exportGpx, getGpxFileName } from './exportGpx';
+import { serializeGpx, getGpxFileName } from './serializeGpx';
 import { parseGpx } from './parseGpx';
 import { buildSummitClimb, importGpx, importSegments } from './test/gpxFixtures';
 
@@ -8,18 +8,21 @@ const climb = buildSummitClimb();
 const { route: importedRoute } = importSegments([climb.slice(0, 40), climb.slice(45)]);
 const overviewRoute = { ...routes.find(({ id }) => id === 'prau-dieng')!, track: null };
 
-describe('exportGpx', () => {
+describe('serializeGpx', () => {
     const name = 'Pos 1 & 2 <air>';
 
     it('writes XML that another parser accepts', () => {
         const parser = new DOMParser({ onError: onWarningStopParsing });
-        const document = parser.parseFromString(exportGpx({ ...importedRoute, name }), 'text/xml');
+        const document = parser.parseFromString(
+            serializeGpx({ ...importedRoute, name }),
+            'text/xml',
+        );
 
         expect(document.getElementsByTagName('name')[0]!.textContent).toBe(name);
     });
 
     it('writes a file that imports with the same name and points', () => {
-        const { route } = importGpx(exportGpx({ ...importedRoute, name }));
+        const { route } = importGpx(serializeGpx({ ...importedRoute, name }));
 
         expect(route).toMatchObject({
             name,
@@ -29,7 +32,7 @@ describe('exportGpx', () => {
     });
 
     it('writes an overview route as waypoints only', () => {
-        const { segments, waypoints } = parseGpx(exportGpx(overviewRoute));
+        const { segments, waypoints } = parseGpx(serializeGpx(overviewRoute));
 
         expect(segments).toEqual([]);
         expect(waypoints.map((waypoint) => waypoint.name)).toEqual(
@@ -40,11 +43,13 @@ describe('exportGpx', () => {
     it('writes the credit', () => {
         const track = { ...importedRoute.track, credit: '© "Map" makers' };
 
-        expect(parseGpx(exportGpx({ ...importedRoute, track })).credit).toBe('© "Map" makers');
+        expect(parseGpx(serializeGpx({ ...importedRoute, track })).credit).toBe('© "Map" makers');
     });
 
     it('omits characters that XML cannot hold', () => {
-        expect(parseGpx(exportGpx({ ...importedRoute, name: 'A\u0000B\ud83d' })).name).toBe('AB');
+        expect(parseGpx(serializeGpx({ ...importedRoute, name: 'A\u0000B\ud83d' })).name).toBe(
+            'AB',
+        );
     });
 });
 
