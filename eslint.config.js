@@ -35,6 +35,12 @@ module.exports = defineConfig([
         rules: {
             '@typescript-eslint/consistent-type-imports': 'error',
             '@typescript-eslint/no-non-null-assertion': 'error',
+            '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+            '@typescript-eslint/no-empty-object-type': [
+                'error',
+                { allowInterfaces: 'with-single-extends' },
+            ],
+            '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|webp)$'] }],
             'no-nested-ternary': 'error',
             // The compiler reports these faults, without parsing every dependency again.
             'import/namespace': 'off',

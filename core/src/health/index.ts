@@ -1,1 +1,2 @@
+export * from './evaluateHealth';
 export * from './types';

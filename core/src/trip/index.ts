@@ -1,1 +1,3 @@
+export * from './readiness';
+export * from './tripDates';
 export * from './types';

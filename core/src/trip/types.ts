@@ -1,18 +1,7 @@
+import type { TripGear } from '../gear';
 import type { HealthAnswer } from '../health';
 import type { TripSchedule } from '../itinerary';
 import type { CalendarDate } from '../time';
-
-export interface CustomGearItem {
-    id: string;
-    name: string;
-    essential: boolean;
-}
-
-export interface TripGear {
-    /** Ids of catalogue and custom items. */
-    checkedItemIds: string[];
-    customItems: CustomGearItem[];
-}
 
 export interface Trip {
     id: string;

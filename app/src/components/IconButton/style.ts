@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { radii, TOUCH_TARGET } from '../../theme';
+
+export const styles = StyleSheet.create({
+    button: {
+        width: TOUCH_TARGET,
+        height: TOUCH_TARGET,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.card,
+    },
+});

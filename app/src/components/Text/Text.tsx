@@ -1,0 +1,35 @@
+import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText } from 'react-native';
+import type { ColorName, TextVariant } from '../../theme';
+import { fontFamilies, useColors } from '../../theme';
+import { styles } from './style';
+
+/** Display sizes are already large; doubling them would break single words across lines. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+    countdown: 1.2,
+    title: 1.3,
+    heading: 1.5,
+};
+
+export interface TextProps extends NativeTextProps {
+    variant?: TextVariant;
+    color?: ColorName;
+    weight?: keyof typeof fontFamilies;
+}
+
+export function Text({ variant = 'body', color = 'text', weight, style, ...props }: TextProps) {
+    const colors = useColors();
+
+    return (
+        <NativeText
+            maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+            {...props}
+            style={[
+                styles[variant],
+                { color: colors[color] },
+                weight && { fontFamily: fontFamilies[weight] },
+                style,
+            ]}
+        />
+    );
+}

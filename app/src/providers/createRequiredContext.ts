@@ -1,0 +1,17 @@
+import type { Context } from 'react';
+import { createContext, use } from 'react';
+
+/** Returns a context and a hook that throws outside its provider. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+    const context = createContext<Value | null>(null);
+
+    function useValue(): Value {
+        const value = use(context);
+        if (value === null) {
+            throw new Error(`context "${name}" has no provider`);
+        }
+        return value;
+    }
+
+    return [context, useValue];
+}

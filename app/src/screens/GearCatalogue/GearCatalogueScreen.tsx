@@ -1,0 +1,3 @@
+export function GearCatalogueScreen() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function GearCheckScreen() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function GearDetailScreen() {
+    return null;
+}

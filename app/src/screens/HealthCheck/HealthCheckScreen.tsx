@@ -1,0 +1,3 @@
+export function HealthCheckScreen() {
+    return null;
+}

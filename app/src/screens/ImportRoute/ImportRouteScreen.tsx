@@ -1,0 +1,3 @@
+export function ImportRouteScreen() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function MountainsScreen() {
+    return null;
+}

@@ -1,0 +1,30 @@
+import { setStringAsync } from 'expo-clipboard';
+import * as Haptics from 'expo-haptics';
+import { sendSMSAsync } from 'expo-sms';
+import { Linking, Share } from 'react-native';
+import type { DeviceService } from './device.service';
+
+export function createDeviceService(): DeviceService {
+    return {
+        async openUrl(url) {
+            await Linking.openURL(url);
+        },
+        async shareText(text) {
+            await Share.share({ message: text });
+        },
+        async composeSms(recipients, text) {
+            await sendSMSAsync(recipients, text);
+        },
+        async copyText(text) {
+            await setStringAsync(text);
+        },
+        playHaptic(kind) {
+            const feedback =
+                kind === 'tick'
+                    ? Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)
+                    : Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+            // A device without a vibration motor rejects; the visual feedback remains.
+            feedback.catch(() => undefined);
+        },
+    };
+}

@@ -1,0 +1,10 @@
+/** Actions that the operating system carries out. Each rejects if the device cannot. */
+export interface DeviceService {
+    /** Opens a web or `tel:` URL. */
+    openUrl(url: string): Promise<void>;
+    shareText(text: string): Promise<void>;
+    composeSms(recipients: string[], text: string): Promise<void>;
+    copyText(text: string): Promise<void>;
+    /** Never rejects. */
+    playHaptic(kind: 'tick' | 'success'): void;
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const emergencyContactSlice = createSlice({ name: 'emergencyContact', initialState: {}, reducers: {} });

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './createStyleHook';
+export * from './layout';
+export * from './navigationThemes';
+export * from './typography';

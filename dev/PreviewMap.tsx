@@ -1,0 +1,3 @@
+export function PreviewMap() {
+    return null;
+}
