@@ -22,7 +22,9 @@ export default defineConfig({
     expect: { timeout: 15_000 },
     reporter: 'list',
     // With PREVIEW_URL set, the tests use a preview and an API that are already running.
-    webServer: process.env.PREVIEW_URL ? [] : servers.map((server) => ({ ...server, cwd: __dirname })),
+    webServer: process.env.PREVIEW_URL
+        ? []
+        : servers.map((server) => ({ ...server, cwd: __dirname })),
     use: {
         baseURL: PREVIEW_URL,
         viewport: { width: 390, height: 844 },

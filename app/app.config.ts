@@ -56,7 +56,10 @@ const config: ExpoConfig = {
         ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ],
     extra: {
-        hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+        hasMapsKey: {
+            android: Boolean(androidGoogleMapsApiKey),
+            ios: Boolean(iosGoogleMapsApiKey),
+        },
     },
 };
 

@@ -8,7 +8,9 @@ const VIEWPORTS = { small: { width: 360, height: 640 }, large: { width: 430, hei
 /** The preview ignores the system text size, so this doubles each text up to its native limit. */
 function doubleTextSize() {
     const maxScalesByFontSize = { 52: 1.2, 32: 1.3, 24: 1.5 };
-    const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea')];
+    const elements = [
+        ...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea'),
+    ];
     const originals = elements
         .filter((element) => !element.closest('[role="tab"]') && element.textContent !== 'SOS')
         .map((element) => {

@@ -1,6 +1,13 @@
 import { pressButton, pressTab } from './preview';
 
-export const SIX_ESSENTIALS = [/^Backpack/, /^Hiking boots/, /^Rain jacket/, /^Insulated/, /^Headlamp/, /^Water bottle/];
+export const SIX_ESSENTIALS = [
+    /^Backpack/,
+    /^Hiking boots/,
+    /^Rain jacket/,
+    /^Insulated/,
+    /^Headlamp/,
+    /^Water bottle/,
+];
 
 /** From any tab to Mountain Detail. */
 export async function openMountain(page, mountain) {
@@ -10,7 +17,10 @@ export async function openMountain(page, mountain) {
 }
 
 /** From any tab to the new trip's Trip Detail. `day` is a calendar label in the current month. */
-export async function planTrip(page, { mountain = 'Prau', route = '', day = 'Saturday, 10 July' } = {}) {
+export async function planTrip(
+    page,
+    { mountain = 'Prau', route = '', day = 'Saturday, 10 July' } = {},
+) {
     await openMountain(page, mountain);
     await pressButton(page, 'Plan this climb');
     if (route) {
@@ -32,7 +42,14 @@ export async function passGearCheck(page, itemNames = SIX_ESSENTIALS) {
 
 /** On Health Check: answers every question as a healthy hiker would. */
 export async function answerHealthQuestions(page, { hasCertificate }) {
-    const answers = [/chest pain.* No/, /fainted.* No/, /breath.* No/, /been ill.* No/, /Sleep.* Yes/, /exercised.* Yes/];
+    const answers = [
+        /chest pain.* No/,
+        /fainted.* No/,
+        /breath.* No/,
+        /been ill.* No/,
+        /Sleep.* Yes/,
+        /exercised.* Yes/,
+    ];
     for (const name of [...answers, hasCertificate ? /certificate.* Yes/ : /certificate.* No/]) {
         await page.getByRole('radio', { name }).click();
     }

@@ -11,7 +11,10 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
     return (
-        <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        <Tab.Navigator
+            screenOptions={{ headerShown: false }}
+            tabBar={(props) => <TabBar {...props} />}
+        >
             <Tab.Screen name="Home" component={HomeScreen} />
             <Tab.Screen name="Mountains" component={MountainsScreen} />
             <Tab.Screen name="Map" component={MapScreen} />

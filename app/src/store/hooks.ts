@@ -11,5 +11,8 @@ export function useFocusedSelector<Value>(selector: (state: RootState) => Value)
     const navigation = useNavigation();
     useIsFocused();
 
-    return useAppSelector(selector, (previous, next) => previous === next || !navigation.isFocused());
+    return useAppSelector(
+        selector,
+        (previous, next) => previous === next || !navigation.isFocused(),
+    );
 }

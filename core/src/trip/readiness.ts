@@ -21,5 +21,10 @@ export function getReadiness({ gear, health, isHealthSubmitted }: Trip): Readine
     }
     const healthResult = health && isHealthSubmitted ? evaluateHealth(health).result : 'none';
     const healthPassed = healthResult === 'fit' || healthResult === 'caution';
-    return { essentialCount, gearPassed: true, healthResult, step: healthPassed ? 'ready' : 'health' };
+    return {
+        essentialCount,
+        gearPassed: true,
+        healthResult,
+        step: healthPassed ? 'ready' : 'health',
+    };
 }

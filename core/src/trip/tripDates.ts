@@ -9,7 +9,11 @@ import type { Trip } from './types';
 const MAX_TRIP_DAY_COUNT = 31;
 
 /** Returns the user-facing error, or null. */
-export function validateTripDate(date: CalendarDate, mountainId: string, now: number): string | null {
+export function validateTripDate(
+    date: CalendarDate,
+    mountainId: string,
+    now: number,
+): string | null {
     return date < getEarliestOpenDate(now, getMountain(mountainId).timeZone)
         ? 'That date has passed. Pick today or later.'
         : null;
@@ -35,12 +39,18 @@ function compareTrips(a: Trip, b: Trip): number {
     return Number(keyA > keyB) - Number(keyA < keyB);
 }
 
-/** Upcoming trips are ordered soonest first, past trips latest first. */
+export interface TripGroups {
+    /** Soonest first. */
+    upcoming: Trip[];
+    /** Latest first. */
+    past: Trip[];
+}
+
 export function groupTrips(
     trips: Trip[],
     routes: Route[],
     now: number,
-): { upcoming: Trip[]; past: Trip[] } {
+): TripGroups {
     const upcoming: Trip[] = [];
     const past: Trip[] = [];
     for (const trip of [...trips].sort(compareTrips)) {

@@ -3,7 +3,7 @@ import { Children } from 'react';
 import { Card } from './Card';
 import { Divider } from './Divider';
 
-/** A card of rows with a divider between each two. Only trailing children may be conditional. */
+/** A card of rows with a divider between each two. The first row must not be conditional. */
 export function ListCard({ children }: { children: ReactNode }) {
     return (
         <Card isFlush>

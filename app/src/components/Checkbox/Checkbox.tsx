@@ -13,7 +13,9 @@ interface CheckboxProps {
 export function Checkbox({ isChecked, isRound = false }: CheckboxProps) {
     const styles = useStyles();
     const markStyle = useAnimatedStyle(() => ({
-        transform: [{ scale: withSpring(isChecked ? 1 : 0.4, { duration: 180, dampingRatio: 0.6 }) }],
+        transform: [
+            { scale: withSpring(isChecked ? 1 : 0.4, { duration: 180, dampingRatio: 0.6 }) },
+        ],
     }));
 
     return (

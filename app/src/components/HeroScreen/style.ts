@@ -17,6 +17,8 @@ export const useStyles = createStyleHook((colors) => ({
         gap: spacing.sm,
         paddingHorizontal: GUTTER,
     },
+    titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm, marginBottom: 2 },
+    title: { flexShrink: 1 },
     headerTitle: { flex: 1, textAlign: 'center' },
     headerAction: { minWidth: TOUCH_TARGET },
 }));

@@ -26,7 +26,10 @@ export function useRestoredStore(): { launch: Launch; retry: () => void } {
 
     useEffect(restoreStore, [restoreStore]);
     useEffect(
-        () => services.network.subscribe((isOffline) => store.dispatch(connectionChanged({ isOffline }))),
+        () =>
+            services.network.subscribe((isOffline) =>
+                store.dispatch(connectionChanged({ isOffline })),
+            ),
         [store, services],
     );
 

@@ -1,5 +1,10 @@
 import type { Route } from '@puncak/core';
-import { estimateHikingMinutes, formatDuration, formatKilometers, formatMeters } from '@puncak/core';
+import {
+    estimateHikingMinutes,
+    formatDuration,
+    formatKilometers,
+    formatMeters,
+} from '@puncak/core';
 import { StatRow } from './StatRow';
 
 export function RouteStats({ route }: { route: Route }) {

@@ -1,3 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const emergencyContactSlice = createSlice({ name: 'emergencyContact', initialState: {}, reducers: {} });
+export const emergencyContactSlice = createSlice({
+    name: 'emergencyContact',
+    initialState: {},
+    reducers: {},
+});

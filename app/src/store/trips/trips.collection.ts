@@ -1,5 +1,10 @@
 import type { HealthAnswer } from '@puncak/core';
-import { HEALTH_CONDITION_IDS, HEALTH_QUESTION_IDS, mountains, tripScheduleSchema } from '@puncak/core';
+import {
+    HEALTH_CONDITION_IDS,
+    HEALTH_QUESTION_IDS,
+    mountains,
+    tripScheduleSchema,
+} from '@puncak/core';
 import * as v from 'valibot';
 import type { EncryptionService } from '../../services/encryption.service';
 import type { StoredCollection } from '../persistence/StoredCollection';
@@ -24,7 +29,9 @@ const recordSchema = v.object({
     schedule: tripScheduleSchema,
     gear: v.object({
         checkedItemIds: v.array(v.string()),
-        customItems: v.array(v.object({ id: v.string(), name: v.string(), essential: v.boolean() })),
+        customItems: v.array(
+            v.object({ id: v.string(), name: v.string(), essential: v.boolean() }),
+        ),
     }),
     encryptedHealth: v.nullable(v.string()),
     isHealthSubmitted: v.boolean(),

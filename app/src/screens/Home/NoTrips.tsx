@@ -1,0 +1,57 @@
+import { getMountain } from '@puncak/core';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../components/Card/Card';
+import { ContentImage } from '../../components/ContentImage/ContentImage';
+import type { IconName } from '../../components/Icon/Icon';
+import { IconTile } from '../../components/IconTile/IconTile';
+import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import { Text } from '../../components/Text/Text';
+import { PlanTripButton } from './PlanTripButton';
+import { useStyles } from './style';
+import { UnreadableDataNotice } from './UnreadableDataNotice';
+
+const IMAGE_HEIGHT_RATIO = 0.33;
+const STEPS: { label: string; icon: IconName }[] = [
+    { label: 'Gear', icon: 'bag-personal-outline' },
+    { label: 'Health', icon: 'heart-pulse' },
+    { label: 'Ready', icon: 'flag-outline' },
+];
+
+export function NoTrips() {
+    const styles = useStyles();
+    const imageHeight = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
+
+    return (
+        <ScrollView contentContainerStyle={[styles.content, styles.spaced]}>
+            <UnreadableDataNotice />
+            <Card isFlush style={styles.imageCard}>
+                <ContentImage imageUrl={getMountain('prau').imageUrl} style={{ height: imageHeight }} />
+                <View style={styles.cardBody}>
+                    <View style={styles.invitation}>
+                        <Text role="heading" variant="heading">
+                            No trips yet
+                        </Text>
+                        <Text color="textSecondary">
+                            Pick a mountain and a date. We’ll help you get ready, one step at a time.
+                        </Text>
+                    </View>
+                    <PlanTripButton />
+                </View>
+            </Card>
+            <SectionHeader title="Three steps to the trailhead" />
+            <View style={styles.steps}>
+                {STEPS.map(({ label, icon }, index) => (
+                    <Card key={label} accessible style={styles.step}>
+                        <View style={styles.stepTop}>
+                            <IconTile icon={icon} />
+                            <Text variant="secondary" weight="bold" color="textSecondary">
+                                {index + 1}
+                            </Text>
+                        </View>
+                        <Text variant="label">{label}</Text>
+                    </Card>
+                ))}
+            </View>
+        </ScrollView>
+    );
+}

@@ -1,0 +1,3 @@
+export function AddRouteButton(_props: { mountainId: string }) {
+    return null;
+}
