@@ -46,11 +46,7 @@ export interface TripGroups {
     past: Trip[];
 }
 
-export function groupTrips(
-    trips: Trip[],
-    routes: Route[],
-    now: number,
-): TripGroups {
+export function groupTrips(trips: Trip[], routes: Route[], now: number): TripGroups {
     const upcoming: Trip[] = [];
     const past: Trip[] = [];
     for (const trip of [...trips].sort(compareTrips)) {

@@ -27,7 +27,11 @@ export function CalendarDay({ date, state, marking, onPress }: CalendarDayProps)
             aria-label={formatDate(date.dateString, 'long') + (isSelected ? ', selected' : '')}
             disabled={isDisabled}
             onPress={() => onPress?.(date)}
-            style={[styles.day, state === 'today' && styles.today, isSelected && styles.selectedDay]}
+            style={[
+                styles.day,
+                state === 'today' && styles.today,
+                isSelected && styles.selectedDay,
+            ]}
         >
             <Text
                 weight={isSelected ? 'bold' : 'medium'}

@@ -37,7 +37,12 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
             </View>
             <View aria-hidden style={styles.weekdays}>
                 {WEEKDAY_INITIALS.map((initial, index) => (
-                    <Text key={index} variant="caption" color="textSecondary" style={styles.weekday}>
+                    <Text
+                        key={index}
+                        variant="caption"
+                        color="textSecondary"
+                        style={styles.weekday}
+                    >
                         {initial}
                     </Text>
                 ))}

@@ -32,7 +32,9 @@ export function AddItemButton({ tripId, customItems }: AddItemButtonProps) {
     function handleSubmit() {
         setHasSubmitted(isOpen && error !== null);
         if (error === null) {
-            dispatch(customItemAdded({ tripId, item: { id: nanoid(), name: name.trim(), essential } }));
+            dispatch(
+                customItemAdded({ tripId, item: { id: nanoid(), name: name.trim(), essential } }),
+            );
             setIsOpen(false);
             setName('');
             setEssential(false);

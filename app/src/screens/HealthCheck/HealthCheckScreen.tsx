@@ -57,9 +57,16 @@ export function HealthCheckScreen({ navigation, route }: StackScreenProps<'Healt
                 <Text role="heading" variant="title">
                     How do you feel?
                 </Text>
-                <IconLabel icon="lock-outline" label="Your answers stay on this phone, encrypted." />
+                <IconLabel
+                    icon="lock-outline"
+                    label="Your answers stay on this phone, encrypted."
+                />
             </View>
-            <Questions answers={draft.answers} hasCertificate={draft.hasCertificate} onChange={setDraft} />
+            <Questions
+                answers={draft.answers}
+                hasCertificate={draft.hasCertificate}
+                onChange={setDraft}
+            />
             {draft.hasCertificate === false && (
                 <MedicalHistory
                     draft={draft}

@@ -24,7 +24,12 @@ export function QuestionRow({ question, note, answer, onAnswer }: QuestionRowPro
                 <Text weight="medium" style={styles.questionText}>
                     {question}
                 </Text>
-                <SegmentedControl label={question} options={ANSWER_OPTIONS} value={answer} onChange={onAnswer} />
+                <SegmentedControl
+                    label={question}
+                    options={ANSWER_OPTIONS}
+                    value={answer}
+                    onChange={onAnswer}
+                />
             </View>
             {note !== undefined && (
                 <Text variant="secondary" color="textSecondary">

@@ -29,7 +29,11 @@ interface QuestionsProps extends Pick<HealthDraft, 'answers' | 'hasCertificate'>
     onChange: Dispatch<SetStateAction<HealthDraft>>;
 }
 
-export const Questions = memo(function Questions({ answers, hasCertificate, onChange }: QuestionsProps) {
+export const Questions = memo(function Questions({
+    answers,
+    hasCertificate,
+    onChange,
+}: QuestionsProps) {
     function handleAnswer(questionId: HealthQuestionId, answer: boolean) {
         onChange((draft) => ({ ...draft, answers: { ...draft.answers, [questionId]: answer } }));
     }
@@ -57,7 +61,9 @@ export const Questions = memo(function Questions({ answers, hasCertificate, onCh
                     question="Do you have a health certificate?"
                     note="It is valid only if a doctor who knew your medical history issued it for this climb. Otherwise answer No."
                     answer={hasCertificate}
-                    onAnswer={(answer) => onChange((draft) => ({ ...draft, hasCertificate: answer }))}
+                    onAnswer={(answer) =>
+                        onChange((draft) => ({ ...draft, hasCertificate: answer }))
+                    }
                 />
             </ListCard>
         </>

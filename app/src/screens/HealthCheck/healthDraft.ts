@@ -13,7 +13,8 @@ export const EMPTY_DRAFT: HealthDraft = { answers: {}, conditions: [], notes: ''
 export const QUESTION_COUNT = HEALTH_QUESTION_IDS.length + 1;
 
 export function countAnswers({ answers, hasCertificate }: HealthDraft): number {
-    return [...Object.values(answers), hasCertificate].filter((answer) => answer !== undefined).length;
+    return [...Object.values(answers), hasCertificate].filter((answer) => answer !== undefined)
+        .length;
 }
 
 export function isDraftComplete(draft: HealthDraft): draft is HealthInput {

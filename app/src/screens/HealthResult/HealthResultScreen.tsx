@@ -38,7 +38,10 @@ export function HealthResultScreen({ navigation, route }: StackScreenProps<'Heal
     return (
         <Screen
             backdrop={
-                <LinearGradient colors={[colors[background], colors.background]} style={styles.backdrop} />
+                <LinearGradient
+                    colors={[colors[background], colors.background]}
+                    style={styles.backdrop}
+                />
             }
             header={<ScreenHeader title="Health result" />}
             footer={
@@ -48,7 +51,10 @@ export function HealthResultScreen({ navigation, route }: StackScreenProps<'Heal
                         variant="tonal"
                         onPress={() => navigation.replace('HealthCheck', { tripId })}
                     />
-                    <Button label="Back to trip" onPress={() => navigation.popTo('TripDetail', { tripId })} />
+                    <Button
+                        label="Back to trip"
+                        onPress={() => navigation.popTo('TripDetail', { tripId })}
+                    />
                 </ButtonRow>
             }
         >

@@ -18,7 +18,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
     return (
         <ScreenFrame>
             <TabHeader
-                overline={hasTrips ? formatDate(getDeviceDate(now), 'long') : 'Your hiking assistant'}
+                overline={
+                    hasTrips ? formatDate(getDeviceDate(now), 'long') : 'Your hiking assistant'
+                }
                 title={hasTrips ? 'Your trips' : 'Puncak'}
                 actions={
                     <>

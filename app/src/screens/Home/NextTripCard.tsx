@@ -1,4 +1,10 @@
-import { countDaysBetween, formatDate, getDeviceDate, getMountain, getReadiness } from '@puncak/core';
+import {
+    countDaysBetween,
+    formatDate,
+    getDeviceDate,
+    getMountain,
+    getReadiness,
+} from '@puncak/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge/Badge';
@@ -43,7 +49,11 @@ export function NextTripCard({ trip, onDelete }: Pick<TripCardProps, 'trip' | 'o
                     <Badge label="Next trip" tone="primary" />
                     {isReady && <Badge label="Ready" tone="mint" icon="flag" />}
                 </View>
-                <LinearGradient colors={scrims.imageBottom} locations={[0, 0.7]} style={styles.countdown}>
+                <LinearGradient
+                    colors={scrims.imageBottom}
+                    locations={[0, 0.7]}
+                    style={styles.countdown}
+                >
                     {dayCount > 1 && (
                         <Text variant="countdown" color="onImage">
                             {dayCount}

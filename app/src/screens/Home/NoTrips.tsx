@@ -25,14 +25,18 @@ export function NoTrips() {
         <ScrollView contentContainerStyle={[styles.content, styles.spaced]}>
             <UnreadableDataNotice />
             <Card isFlush style={styles.imageCard}>
-                <ContentImage imageUrl={getMountain('prau').imageUrl} style={{ height: imageHeight }} />
+                <ContentImage
+                    imageUrl={getMountain('prau').imageUrl}
+                    style={{ height: imageHeight }}
+                />
                 <View style={styles.cardBody}>
                     <View style={styles.invitation}>
                         <Text role="heading" variant="heading">
                             No trips yet
                         </Text>
                         <Text color="textSecondary">
-                            Pick a mountain and a date. We’ll help you get ready, one step at a time.
+                            Pick a mountain and a date. We’ll help you get ready, one step at a
+                            time.
                         </Text>
                     </View>
                     <PlanTripButton />

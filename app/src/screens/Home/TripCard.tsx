@@ -13,6 +13,14 @@ import { TouchableRow } from '../../components/Touchable/TouchableRow';
 import { useTripRouteLabel } from '../../hooks/useTripRouteLabel';
 import { DELETE_ACTION_WIDTH, useStyles } from './style';
 
+// The library's types predate React 18, which stopped adding `children` to every component.
+declare module 'react-native-swipe-list-view' {
+    // eslint-disable-next-line @typescript-eslint/no-unused-vars -- must match the original
+    interface IPropsSwipeRow<T> {
+        children: ReactNode;
+    }
+}
+
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete trip' }];
 
 export interface TripCardProps {

@@ -19,7 +19,9 @@ export const TripList = memo(function TripList({ tripGroups }: { tripGroups: Tri
     const header = (
         <View style={styles.spaced}>
             <UnreadableDataNotice />
-            {nextTrip && <NextTripCard key={nextTrip.id} trip={nextTrip} onDelete={requestDeletion} />}
+            {nextTrip && (
+                <NextTripCard key={nextTrip.id} trip={nextTrip} onDelete={requestDeletion} />
+            )}
             <SectionHeader
                 title={nextTrip ? 'Later' : 'Upcoming'}
                 trailing={<PlanTripButton variant="text" />}

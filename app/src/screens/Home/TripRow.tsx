@@ -17,7 +17,10 @@ function TripRowContent({ trip }: { trip: Trip }) {
 
     return (
         <View style={styles.row}>
-            <ContentImage imageUrl={getMountain(trip.mountainId).imageUrl} style={styles.thumbnail} />
+            <ContentImage
+                imageUrl={getMountain(trip.mountainId).imageUrl}
+                style={styles.thumbnail}
+            />
             <View style={styles.rowText}>
                 <View>
                     <Text variant="label" numberOfLines={2}>

@@ -37,7 +37,9 @@ export function MountainDetailScreen({ navigation, route }: StackScreenProps<'Mo
                 label="View on map"
                 icon="map-outline"
                 variant="tonal"
-                onPress={() => trails[0] && navigation.navigate('RouteMap', { routeId: trails[0].id })}
+                onPress={() =>
+                    trails[0] && navigation.navigate('RouteMap', { routeId: trails[0].id })
+                }
             />
             <Button label="Plan this climb" onPress={() => setIsPlanning(true)} />
         </ButtonRow>

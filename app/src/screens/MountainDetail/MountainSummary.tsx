@@ -9,10 +9,19 @@ import { IconLabel } from '../../components/IconLabel/IconLabel';
 import { StatRow } from '../../components/StatRow/StatRow';
 import { Text } from '../../components/Text/Text';
 
-export function MountainSummary({ mountain, trailCount }: { mountain: Mountain; trailCount: number }) {
+export function MountainSummary({
+    mountain,
+    trailCount,
+}: {
+    mountain: Mountain;
+    trailCount: number;
+}) {
     return (
         <Card isRaised>
-            <HeroTitle title={mountain.name} badge={<Badge label={mountain.highlight} tone="action" />}>
+            <HeroTitle
+                title={mountain.name}
+                badge={<Badge label={mountain.highlight} tone="action" />}
+            >
                 <IconLabel icon="map-marker-outline" label={mountain.province} />
             </HeroTitle>
             <StatRow

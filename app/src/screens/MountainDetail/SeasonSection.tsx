@@ -32,10 +32,18 @@ export function SeasonSection({ mountain }: { mountain: Mountain }) {
                 </Text>
                 <View aria-hidden style={styles.months}>
                     {MONTHS.map((month) => {
-                        const { foreground, background } = toneColors[getMonthTone(mountain, month)];
+                        const { foreground, background } =
+                            toneColors[getMonthTone(mountain, month)];
                         return (
-                            <View key={month} style={[styles.month, { backgroundColor: colors[background] }]}>
-                                <Text variant="caption" color={foreground} maxFontSizeMultiplier={1.5}>
+                            <View
+                                key={month}
+                                style={[styles.month, { backgroundColor: colors[background] }]}
+                            >
+                                <Text
+                                    variant="caption"
+                                    color={foreground}
+                                    maxFontSizeMultiplier={1.5}
+                                >
                                     {formatMonth(month).charAt(0)}
                                 </Text>
                             </View>
@@ -45,7 +53,9 @@ export function SeasonSection({ mountain }: { mountain: Mountain }) {
                 <View aria-hidden style={styles.legend}>
                     <Badge label="Dry season" tone="action" />
                     <Badge label="Wetter" />
-                    {usualClosureMonths.length > 0 && <Badge label="Usually closed" tone="danger" />}
+                    {usualClosureMonths.length > 0 && (
+                        <Badge label="Usually closed" tone="danger" />
+                    )}
                 </View>
                 <BulletList items={mountain.closureReports} />
                 <Notice

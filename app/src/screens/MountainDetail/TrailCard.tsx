@@ -1,5 +1,10 @@
 import type { Route } from '@puncak/core';
-import { estimateHikingMinutes, formatDuration, formatKilometers, formatMeters } from '@puncak/core';
+import {
+    estimateHikingMinutes,
+    formatDuration,
+    formatKilometers,
+    formatMeters,
+} from '@puncak/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Card } from '../../components/Card/Card';
@@ -54,7 +59,11 @@ export function TrailCard({ route }: { route: Route }) {
                     label="Estimated time"
                     value={formatDuration(estimateHikingMinutes(route))}
                 />
-                <TrailFigure icon="arrow-top-right" label="Gain" value={formatMeters(route.gainM)} />
+                <TrailFigure
+                    icon="arrow-top-right"
+                    label="Gain"
+                    value={formatMeters(route.gainM)}
+                />
             </View>
             <View style={styles.figures}>
                 {route.difficulty && (

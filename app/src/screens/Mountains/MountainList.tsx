@@ -17,7 +17,10 @@ interface MountainListProps {
     onClearFilters: () => void;
 }
 
-export const MountainList = memo(function MountainList({ mountains, onClearFilters }: MountainListProps) {
+export const MountainList = memo(function MountainList({
+    mountains,
+    onClearFilters,
+}: MountainListProps) {
     const listRef = useRef<FlatList<Mountain>>(null);
     useScrollToTop(listRef);
     useEffect(() => {

@@ -7,11 +7,12 @@ export function CreditsSection() {
     return (
         <Card>
             <Text>
-                Mountain and gear pictures are illustrations, not photographs. Never navigate by them.
+                Mountain and gear pictures are illustrations, not photographs. Never navigate by
+                them.
             </Text>
             <Text>
-                Route facts come from hikers’ GPS recordings, OpenStreetMap contributors, park notices
-                and PVMBG. The base map is by Google.
+                Route facts come from hikers’ GPS recordings, OpenStreetMap contributors, park
+                notices and PVMBG. The base map is by Google.
             </Text>
             <Text>
                 Typeface: DM Sans (SIL Open Font License). Icons: Material Design Icons by

@@ -9,7 +9,9 @@ import { usePersistence } from '../../providers/PersistenceProvider';
 
 export function DataSection() {
     const { deleteAllData } = usePersistence();
-    const [status, setStatus] = useState<'idle' | 'confirming' | 'deleting' | 'deleted' | 'failed'>('idle');
+    const [status, setStatus] = useState<'idle' | 'confirming' | 'deleting' | 'deleted' | 'failed'>(
+        'idle',
+    );
 
     function handleConfirm() {
         setStatus('deleting');
@@ -27,12 +29,20 @@ export function DataSection() {
             </Text>
             {status === 'deleted' && (
                 <View role="alert">
-                    <Notice icon="check-bold" tone="success" message="All your data has been deleted." />
+                    <Notice
+                        icon="check-bold"
+                        tone="success"
+                        message="All your data has been deleted."
+                    />
                 </View>
             )}
             {status === 'failed' && (
                 <View role="alert">
-                    <Notice icon="alert" tone="danger" message="Not everything could be deleted. Please try again." />
+                    <Notice
+                        icon="alert"
+                        tone="danger"
+                        message="Not everything could be deleted. Please try again."
+                    />
                 </View>
             )}
             <Button

@@ -22,8 +22,8 @@ export function SettingsScreen() {
                     device, and “Ready” does not mean that a climb is safe.
                 </Text>
                 <Text>
-                    Routes, times, closures and alert levels come from past reports and have not been
-                    checked in the field. Confirm them at the basecamp, and follow the rangers’
+                    Routes, times, closures and alert levels come from past reports and have not
+                    been checked in the field. Confirm them at the basecamp, and follow the rangers’
                     instructions.
                 </Text>
             </Card>

@@ -26,7 +26,12 @@ export function HealthNotice({ trip, readiness }: { trip: StoredTrip; readiness:
     const { label, tone, icon } = HEALTH_RESULTS[healthResult];
 
     return (
-        <Notice icon={icon} tone={tone} title={label} message={evaluateHealth(trip.health).reasons.join(' · ')}>
+        <Notice
+            icon={icon}
+            tone={tone}
+            title={label}
+            message={evaluateHealth(trip.health).reasons.join(' · ')}
+        >
             <Button
                 label="See the advice"
                 variant="text"

@@ -18,12 +18,16 @@ export function ReadyStrip({ isFit }: { isFit: boolean }) {
     const styles = useStyles();
     const connectorScale = useSharedValue(0);
     const pillScale = useSharedValue(0.6);
-    const connectorStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: connectorScale.get() }] }));
+    const connectorStyle = useAnimatedStyle(() => ({
+        transform: [{ scaleX: connectorScale.get() }],
+    }));
     const pillStyle = useAnimatedStyle(() => ({ transform: [{ scale: pillScale.get() }] }));
 
     useEffect(() => {
         connectorScale.set(withTiming(1, { duration: CONNECTOR_DURATION_MS }));
-        pillScale.set(withDelay(CONNECTOR_DURATION_MS, withSpring(1, { duration: 300, dampingRatio: 0.5 })));
+        pillScale.set(
+            withDelay(CONNECTOR_DURATION_MS, withSpring(1, { duration: 300, dampingRatio: 0.5 })),
+        );
     }, [connectorScale, pillScale]);
 
     return (
@@ -36,7 +40,11 @@ export function ReadyStrip({ isFit }: { isFit: boolean }) {
             </View>
             <Animated.View style={[styles.stripConnector, connectorStyle]} />
             <View style={styles.stripStep}>
-                <Icon name={isFit ? 'check-circle' : 'alert'} size={18} color={isFit ? 'mint' : 'amber'} />
+                <Icon
+                    name={isFit ? 'check-circle' : 'alert'}
+                    size={18}
+                    color={isFit ? 'mint' : 'amber'}
+                />
                 <Text variant="secondary" weight="medium" color="onPrimary">
                     {isFit ? 'Health: Fit' : 'Health: Caution'}
                 </Text>

@@ -15,7 +15,15 @@ interface StepProps {
     children?: ReactNode;
 }
 
-export function Step({ number, title, description, status, isLast, trailing, children }: StepProps) {
+export function Step({
+    number,
+    title,
+    description,
+    status,
+    isLast,
+    trailing,
+    children,
+}: StepProps) {
     const styles = useStyles();
     const isLocked = status === 'locked';
 
@@ -31,13 +39,19 @@ export function Step({ number, title, description, status, isLast, trailing, chi
                     {status === 'passed' ? (
                         <Icon name="check-bold" size={18} color="onAction" />
                     ) : (
-                        <Text weight="bold" color={isLocked ? 'textSecondary' : 'onAction'} maxFontSizeMultiplier={1.3}>
+                        <Text
+                            weight="bold"
+                            color={isLocked ? 'textSecondary' : 'onAction'}
+                            maxFontSizeMultiplier={1.3}
+                        >
                             {number}
                         </Text>
                     )}
                 </View>
                 {!isLast && (
-                    <View style={[styles.stepConnector, status === 'passed' && styles.reachedNode]} />
+                    <View
+                        style={[styles.stepConnector, status === 'passed' && styles.reachedNode]}
+                    />
                 )}
             </View>
             <View style={[styles.stepBody, !isLast && styles.stepSpacing]}>
