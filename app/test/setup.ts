@@ -16,3 +16,11 @@ beforeEach(() => {
     // 09:00 WIB on Wednesday, 7 July 2027.
     jest.useFakeTimers({ now: Date.parse('2027-07-07T02:00:00Z') });
 });
+
+// react-native-modal calls the deprecated InteractionManager, which warns once per test file.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+    if (!String(message).startsWith('InteractionManager has been deprecated')) {
+        printWarning(message, ...details);
+    }
+};

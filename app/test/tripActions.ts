@@ -3,7 +3,7 @@ import { pressButton, pressControl, renderApp } from './renderApp';
 
 /** From Home to the Trip Detail of the trip named `tripName`. */
 export async function openTrip(tripName = 'Prau') {
-    await pressButton(new RegExp(`^${tripName},`));
+    await pressButton(tripName);
 }
 
 /** Renders the app with `trip` stored, on its Trip Detail. */
@@ -15,7 +15,14 @@ export async function renderTripDetail(trip, options = {}) {
 
 /** On Health Check: answers every question as a healthy hiker would. */
 export async function answerHealthQuestions({ hasCertificate }) {
-    const names = [/chest pain.* No/, /fainted.* No/, /breath.* No/, /been ill.* No/, /Sleep.* Yes/, /exercised.* Yes/];
+    const names = [
+        /chest pain.* No/,
+        /fainted.* No/,
+        /breath.* No/,
+        /been ill.* No/,
+        /Sleep.* Yes/,
+        /exercised.* Yes/,
+    ];
     names.forEach((name) => fireEvent.press(screen.getByRole('radio', { name })));
     await pressControl('radio', hasCertificate ? /certificate.* Yes/ : /certificate.* No/);
 }

@@ -1,6 +1,13 @@
 import { test } from '@playwright/test';
 import { getButton, getVisibleText, openPreview, pressButton, pressTab } from '../support/preview';
-import { answerHealthQuestions, openMountain, passGearCheck, passHealthCheck, planTrip, SIX_ESSENTIALS } from '../support/trips';
+import {
+    answerHealthQuestions,
+    openMountain,
+    passGearCheck,
+    passHealthCheck,
+    planTrip,
+    SIX_ESSENTIALS,
+} from '../support/trips';
 import { captureState } from './captureState';
 
 test('mountains', async ({ page }) => {
@@ -15,7 +22,11 @@ test('mountains', async ({ page }) => {
     await captureState(page, 'mountains-no-results');
     await openMountain(page, 'Rinjani');
     await captureState(page, 'mountain');
-    await captureState(page, 'mountain-trails', getVisibleText(page, 'Via Senaru to the crater rim'));
+    await captureState(
+        page,
+        'mountain-trails',
+        getVisibleText(page, 'Via Senaru to the crater rim'),
+    );
     await captureState(page, 'mountain-season', getVisibleText(page, 'Hazards'));
     await pressButton(page, 'Plan this climb');
     await pressButton(page, 'Saturday, 10 July');
@@ -73,7 +84,9 @@ test('home', async ({ page }) => {
     await captureState(page, 'health-fit');
     await pressButton(page, 'Back');
     await pressButton(page, /Rename trip/);
-    await page.getByRole('textbox').fill('Anniversary climb with the whole Universitas Indonesia club');
+    await page
+        .getByRole('textbox')
+        .fill('Anniversary climb with the whole Universitas Indonesia club');
     await captureState(page, 'trip-rename');
     await pressButton(page, 'Save name');
     await pressButton(page, 'Delete');

@@ -13,7 +13,7 @@ export const SIX_ESSENTIALS = [
 export async function openMountain(page, mountain) {
     await pressTab(page, 'Mountains');
     await page.getByRole('textbox', { name: 'Search by name or province' }).fill(mountain);
-    await page.getByRole('button', { name: new RegExp(`^${mountain},`) }).click();
+    await page.getByRole('button', { name: new RegExp(`^${mountain} `) }).click();
 }
 
 /** From any tab to the new trip's Trip Detail. `day` is a calendar label in the current month. */

@@ -1,5 +1,5 @@
 import type { Trip } from '@puncak/core';
-import { formatDate, getReadiness } from '@puncak/core';
+import { getReadiness } from '@puncak/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRef } from 'react';
@@ -10,7 +10,6 @@ import { Icon } from '../../components/Icon/Icon';
 import { describeReadiness } from '../../components/Readiness/ReadinessBadges';
 import { Text } from '../../components/Text/Text';
 import { TouchableRow } from '../../components/Touchable/TouchableRow';
-import { useTripRouteLabel } from '../../hooks/useTripRouteLabel';
 import { DELETE_ACTION_WIDTH, useStyles } from './style';
 
 // The library's types predate React 18, which stopped adding `children` to every component.
@@ -35,10 +34,8 @@ export interface TripCardProps {
 export function TripCard({ trip, onDelete, footer, children }: TripCardProps) {
     const styles = useStyles();
     const navigation = useNavigation();
-    const routeLabel = useTripRouteLabel(trip);
     const rowRef = useRef<SwipeRow<unknown>>(null);
     const isSwipingRef = useRef(false);
-    const readinessLabel = describeReadiness(getReadiness(trip));
 
     function handlePress() {
         // The end of a drag can also be reported as a press.
@@ -73,7 +70,7 @@ export function TripCard({ trip, onDelete, footer, children }: TripCardProps) {
             </View>
             <Card isFlush style={styles.imageCard}>
                 <TouchableRow
-                    aria-label={`${trip.name}, ${routeLabel}, ${formatDate(trip.date, 'long')}, ${readinessLabel}`}
+                    accessibilityHint={describeReadiness(getReadiness(trip))}
                     accessibilityActions={DELETE_ACTIONS}
                     onAccessibilityAction={() => onDelete(trip)}
                     onPress={handlePress}

@@ -16,20 +16,15 @@ import { styles } from './style';
 export const MountainCard = memo(function MountainCard({ mountain }: { mountain: Mountain }) {
     const openContent = useOpenContent();
     const routeCount = useAppSelector((state) => selectMountainRoutes(state, mountain.id).length);
-    const elevation = formatMeters(mountain.elevationM);
-    const difficulty = DIFFICULTY_LABELS[mountain.difficulty];
 
     return (
-        <Touchable
-            aria-label={`${mountain.name}, ${mountain.province}, ${elevation}, ${difficulty}`}
-            onPress={() => openContent({ type: 'mountain', id: mountain.id })}
-        >
+        <Touchable onPress={() => openContent({ type: 'mountain', id: mountain.id })}>
             <Card isFlush style={styles.card}>
                 <ContentImage imageUrl={mountain.imageUrl} style={styles.image} />
                 <View style={styles.info}>
                     <View style={styles.infoRow}>
                         <Text variant="heading">{mountain.name}</Text>
-                        <Text variant="section">{elevation}</Text>
+                        <Text variant="section">{formatMeters(mountain.elevationM)}</Text>
                     </View>
                     <View style={styles.infoRow}>
                         <IconLabel
@@ -38,7 +33,7 @@ export const MountainCard = memo(function MountainCard({ mountain }: { mountain:
                         />
                         <View style={styles.difficulty}>
                             <Text variant="secondary" color="textSecondary">
-                                {difficulty}
+                                {DIFFICULTY_LABELS[mountain.difficulty]}
                             </Text>
                             <DifficultyDots difficulty={mountain.difficulty} />
                         </View>
