@@ -1,1 +1,5 @@
-export {};
+export * from './emergencyContact';
+export * from './emergencyMessage';
+export * from './firstSteps';
+export * from './rescueNumbers';
+export * from './whereabouts';
