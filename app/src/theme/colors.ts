@@ -37,6 +37,9 @@ export const lightColors = {
     selection: '#264653',
     onSelection: '#FFFFFF',
     shadow: 'rgba(38, 70, 83, 0.08)',
+    mapTop: '#D3E9DF',
+    mapBottom: '#EAF1E6',
+    mapLabel: 'rgba(255, 255, 255, 0.78)',
 };
 
 export type Colors = typeof lightColors;
@@ -63,6 +66,9 @@ export const darkColors: Colors = {
     selection: '#78DBC8',
     onSelection: '#0B2A27',
     shadow: 'transparent',
+    mapTop: '#10272B',
+    mapBottom: '#0A151A',
+    mapLabel: 'rgba(33, 55, 64, 0.82)',
 };
 
 export const toneColors = {

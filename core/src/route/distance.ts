@@ -12,3 +12,12 @@ export function measureDistanceM(from: Coordinate, to: Coordinate): number {
     const haversine = latSine * latSine + cosineProduct * lonSine * lonSine;
     return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** "850 m", "2.4 km", "5 km" or "412 km". */
+export function formatDistance(meters: number): string {
+    const roundedMeters = Math.round(meters / 10) * 10;
+    if (roundedMeters < 1000) {
+        return `${roundedMeters} m`;
+    }
+    return `${Number((meters / 1000).toFixed(meters < 10_000 ? 1 : 0))} km`;
+}

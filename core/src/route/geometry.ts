@@ -58,6 +58,10 @@ export function isRectInside(inner: Rect, outer: Rect): boolean {
     );
 }
 
+export function isPointInRect(point: Point, rect: Rect): boolean {
+    return isRectInside({ ...point, width: 0, height: 0 }, rect);
+}
+
 /** Separating axis test on the two axes of `rect` and the normal of the segment. */
 export function doesSegmentCrossRect(start: Point, end: Point, rect: Rect): boolean {
     const halfDeltaX = (end.x - start.x) / 2;

@@ -3,6 +3,7 @@ import {
     createCenteredRect,
     doesSegmentCrossRect,
     doRectsOverlap,
+    isPointInRect,
     isRectInside,
     type Point,
     type Rect,
@@ -73,9 +74,7 @@ export function placeLabels(
     const obstacles = requests.map(({ anchor, pinRadius }) =>
         createCenteredRect(anchor, { width: 2 * pinRadius, height: 2 * pinRadius }),
     );
-    const visibleRequests = requests.filter(({ anchor }) =>
-        isRectInside({ ...anchor, width: 0, height: 0 }, bounds),
-    );
+    const visibleRequests = requests.filter(({ anchor }) => isPointInRect(anchor, bounds));
     const rectByRequest = new Map<LabelRequest, Rect>();
 
     for (const request of [

@@ -11,7 +11,8 @@ import {
 } from './mapCamera';
 import { getRouteBounds } from './mapPins';
 
-const frame = { x: 40, y: 100, width: 300, height: 400 };
+const frame = { x: 20, y: 90, width: 340, height: 420 };
+const margin = { x: 20, y: 10 };
 const camera: MapCamera = {
     center: { lat: -8.4, lon: 116.4 },
     anchor: { x: 200, y: 300 },
@@ -27,7 +28,9 @@ describe('calculateBounds', () => {
 describe('fitCamera', () => {
     it('keeps every checkpoint of every bundled route inside the frame', () => {
         const outsidePoints = routes
-            .flatMap((route) => projectLine(route.path, fitCamera(getRouteBounds(route), frame)))
+            .flatMap((route) =>
+                projectLine(route.path, fitCamera(getRouteBounds(route), frame, margin)),
+            )
             .filter(({ x, y }) => x < 39.99 || x > 340.01 || y < 99.99 || y > 500.01);
 
         expect(outsidePoints).toEqual([]);
@@ -37,14 +40,14 @@ describe('fitCamera', () => {
         const north = { lat: -8.4, lon: 116.4 };
         const bounds = calculateBounds([north, { lat: -8.45, lon: 116.4 }]);
 
-        expect(projectToScreen(north, fitCamera(bounds, frame))).toEqual({
+        expect(projectToScreen(north, fitCamera(bounds, frame, margin))).toEqual({
             x: 190,
             y: expect.closeTo(100),
         });
     });
 
     it('uses the maximum zoom for a single coordinate', () => {
-        expect(fitCamera(calculateBounds([camera.center]), frame).metersPerPixel).toBe(0.5);
+        expect(fitCamera(calculateBounds([camera.center]), frame, margin).metersPerPixel).toBe(0.5);
     });
 });
 

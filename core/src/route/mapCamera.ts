@@ -42,15 +42,19 @@ function clampScale(metersPerPixel: number): number {
     return clamp(metersPerPixel, MIN_METERS_PER_PIXEL, MAX_METERS_PER_PIXEL);
 }
 
-/** The closest camera that shows all of `bounds` inside `frame`, at one scale on both axes. */
-export function fitCamera({ center, latSpan, lonSpan }: Bounds, frame: Rect): MapCamera {
+/** The closest camera that shows all of `bounds` `margin` pixels inside the edges of `frame`. */
+export function fitCamera(
+    { center, latSpan, lonSpan }: Bounds,
+    frame: Rect,
+    margin: Point,
+): MapCamera {
     const extent = projectToMeters(
         { lat: center.lat - latSpan, lon: center.lon + lonSpan },
         center,
     );
     const metersPerPixel = Math.max(
-        extent.x / Math.max(1, frame.width),
-        extent.y / Math.max(1, frame.height),
+        extent.x / Math.max(1, frame.width - 2 * margin.x),
+        extent.y / Math.max(1, frame.height - 2 * margin.y),
     );
     return { center, anchor: getRectCenter(frame), metersPerPixel: clampScale(metersPerPixel) };
 }

@@ -1,5 +1,5 @@
 import { getMountain, routes } from '../content';
-import { getMapPins, getRouteBounds, listCheckpointFeatures } from './mapPins';
+import { getMapPins, getRouteBounds, describeCheckpoint } from './mapPins';
 import { buildCheckpoint, buildRouteWithGap, getBundledRoute } from './test/routeBuilders';
 
 describe('getMapPins', () => {
@@ -31,16 +31,15 @@ describe('getMapPins', () => {
     });
 });
 
-describe('listCheckpointFeatures', () => {
+describe('describeCheckpoint', () => {
     it('lists a dry camp', () => {
-        expect(listCheckpointFeatures(buildCheckpoint({ kind: 'camp', hasWater: false }))).toEqual([
-            'Camp',
-            'No water',
-        ]);
+        expect(describeCheckpoint(buildCheckpoint({ kind: 'camp', hasWater: false }))).toBe(
+            '1,000 m · 0.0 km · Camp · No water',
+        );
     });
 
     it('omits unknown water', () => {
-        expect(listCheckpointFeatures(buildCheckpoint({ hasWater: null }))).toEqual([]);
+        expect(describeCheckpoint(buildCheckpoint({ hasWater: null }))).toBe('1,000 m · 0.0 km');
     });
 });
 

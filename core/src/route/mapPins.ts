@@ -14,18 +14,21 @@ export interface MapPin extends Coordinate {
     role: MapPinRole;
     name: string;
     elevationM: number | null;
-    /** "2,595 m · 9.8 km · Water" */
     details: string;
 }
 
-/** What a hiker finds at `checkpoint`. Unknown water is omitted, never shown as "No water". */
-export function listCheckpointFeatures({ kind, hasWater }: Checkpoint): string[] {
+/** "2,595 m · 9.8 km · Camp · Water". Unknown water is omitted, never shown as "No water". */
+export function describeCheckpoint({ elevationM, distanceKm, kind, hasWater }: Checkpoint): string {
     return [
+        elevationM !== null && formatMeters(elevationM),
+        formatKilometers(distanceKm),
         kind === 'camp' && 'Camp',
         kind === 'hazard' && 'Hazard',
         hasWater === true && 'Water',
         hasWater === false && 'No water',
-    ].filter((feature) => feature !== false);
+    ]
+        .filter(Boolean)
+        .join(' · ');
 }
 
 function getPinRole({ checkpoints }: Route, index: number): MapPinRole {
@@ -41,12 +44,8 @@ function getPinRole({ checkpoints }: Route, index: number): MapPinRole {
 /** One pin per checkpoint, plus the mountain's summit when the route does not pass it. */
 export function getMapPins(route: Route): MapPin[] {
     const pins = route.checkpoints.map((checkpoint, index): MapPin => {
-        const { name, lat, lon, elevationM, distanceKm } = checkpoint;
-        const details = [
-            ...(elevationM === null ? [] : [formatMeters(elevationM)]),
-            formatKilometers(distanceKm),
-            ...listCheckpointFeatures(checkpoint),
-        ].join(' · ');
+        const { name, lat, lon, elevationM } = checkpoint;
+        const details = describeCheckpoint(checkpoint);
         return { role: getPinRole(route, index), name, lat, lon, elevationM, details };
     });
     if (pins.some(({ role }) => role === 'summit')) {

@@ -1,9 +1,12 @@
+import * as v from 'valibot';
 import type { StoredCollection } from '../persistence/StoredCollection';
+import { routeViewed } from './map.slice';
 
-export const mapCollection: StoredCollection<unknown> = {
+export const mapCollection: StoredCollection<string> = {
     name: 'map',
-    select: () => ({}),
-    encode: (value) => value,
-    decode: (data) => data,
-    restore: (payload) => ({ type: 'map/restored', payload }),
+    select: ({ map: { lastViewedRouteId } }): Record<string, string> =>
+        lastViewedRouteId === undefined ? {} : { lastViewedRouteId },
+    encode: (routeId) => routeId,
+    decode: (data) => v.parse(v.string(), data),
+    restore: ({ lastViewedRouteId }) => routeViewed(lastViewedRouteId),
 };

@@ -1,0 +1,89 @@
+import type { MapCamera, MapPin, MapPinRole, Point, Rect } from '@puncak/core';
+import { placeLabels, projectToScreen } from '@puncak/core';
+import { useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { IconName } from '../Icon/Icon';
+import { Icon } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+import { estimateLabelSize, getLabelText, MAX_LABEL_FONT_SCALE } from './pinLabel';
+import { getCircleStyle, PIN_RADII, useStyles } from './style';
+
+const PIN_ICONS: Record<MapPinRole, IconName | null> = {
+    trailhead: 'hiking',
+    checkpoint: null,
+    end: 'flag-checkered',
+    summit: 'flag',
+};
+
+function Pin({ pin, point }: { pin: MapPin; point: Point }) {
+    const styles = useStyles();
+    const icon = PIN_ICONS[pin.role];
+
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={`${pin.name}, ${pin.details}`}
+            style={[styles.pin, styles[pin.role], getCircleStyle(point, PIN_RADII[pin.role])]}
+        >
+            {icon && <Icon name={icon} size={18} color="onPrimary" />}
+        </View>
+    );
+}
+
+function PinLabel({ pin, rect: { x, y, width, height } }: { pin: MapPin; rect: Rect }) {
+    const styles = useStyles();
+    const isLarge = pin.role !== 'checkpoint';
+
+    return (
+        <View
+            aria-hidden
+            style={[styles.label, isLarge && styles.largeLabel, { left: x, top: y, width, height }]}
+        >
+            <Text
+                variant="caption"
+                weight={isLarge ? 'bold' : 'medium'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
+                {getLabelText(pin)}
+            </Text>
+        </View>
+    );
+}
+
+interface PinLayerProps {
+    pins: MapPin[];
+    camera: MapCamera;
+    /** The projected route, which labels avoid. */
+    lines: Point[][];
+    labelBounds: Rect;
+}
+
+export function PinLayer({ pins, camera, lines, labelBounds }: PinLayerProps) {
+    const { fontScale } = useWindowDimensions();
+    const sizedPins = useMemo(
+        () => pins.map((pin) => ({ pin, size: estimateLabelSize(pin, fontScale) })),
+        [pins, fontScale],
+    );
+    const requests = sizedPins.map(({ pin, size }) => ({
+        pin,
+        size,
+        anchor: projectToScreen(pin, camera),
+        pinRadius: PIN_RADII[pin.role],
+        isEssential: pin.role !== 'checkpoint',
+    }));
+    const labelRects = placeLabels(requests, lines, labelBounds);
+
+    return (
+        <>
+            {requests.map(({ pin }, index) => {
+                const rect = labelRects[index];
+                return rect && <PinLabel key={index} pin={pin} rect={rect} />;
+            })}
+            {requests.map(({ pin, anchor }, index) => (
+                <Pin key={index} pin={pin} point={anchor} />
+            ))}
+        </>
+    );
+}

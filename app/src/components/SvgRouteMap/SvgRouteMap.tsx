@@ -1,0 +1,101 @@
+import type { MapCamera, MapPin, Point, Rect, Size } from '@puncak/core';
+import { fitCamera, getMapPins, getRouteBounds, projectToScreen } from '@puncak/core';
+import { useImperativeHandle, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { spacing, TOUCH_TARGET } from '../../theme';
+import { CONTROL_STRIP_HEIGHT } from '../RouteMap/layout';
+import type { RouteMapProps } from '../RouteMap/types';
+import { MapBackground } from './MapBackground';
+import { MapDrawing } from './MapDrawing';
+import { MapScale } from './MapScale';
+import { PinCallout } from './PinCallout';
+import { CursorDot, PositionDot } from './PositionDot';
+import { createMapGesture } from './createMapGesture';
+
+/** Room for the end pins and a label beside the fitted route. */
+const FIT_MARGIN = { x: 48, y: 32 };
+
+function findPinAt(point: Point, pins: MapPin[], camera: MapCamera): MapPin | null {
+    const distances = pins.map((pin) => {
+        const { x, y } = projectToScreen(pin, camera);
+        return Math.hypot(x - point.x, y - point.y);
+    });
+    const nearestDistance = Math.min(...distances);
+    const nearestPin = pins[distances.indexOf(nearestDistance)];
+    return nearestPin && nearestDistance <= TOUCH_TARGET / 2 ? nearestPin : null;
+}
+
+function getUncoveredRect({ width, height }: Size, padding: RouteMapProps['padding']): Rect {
+    return {
+        x: spacing.sm,
+        y: padding.top,
+        width: width - 2 * spacing.sm,
+        height: height - padding.top - padding.bottom - CONTROL_STRIP_HEIGHT,
+    };
+}
+
+function InteractiveMap(props: RouteMapProps & { size: Size }) {
+    const { ref, route, otherRoutes, position, cursor, padding, size } = props;
+    const pins = useMemo(() => getMapPins(route), [route]);
+    const uncoveredRect = useMemo(() => getUncoveredRect(size, padding), [size, padding]);
+    const fittedCamera = useMemo(
+        () => fitCamera(getRouteBounds(route), uncoveredRect, FIT_MARGIN),
+        [route, uncoveredRect],
+    );
+    // Null follows fittedCamera, so the route stays in view when the panel is resized.
+    const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
+    const [selectedPin, setSelectedPin] = useState<MapPin | null>(null);
+    const camera = movedCamera ?? fittedCamera;
+
+    const gesture = createMapGesture({
+        onMove: (moveCamera) => setMovedCamera((current) => moveCamera(current ?? fittedCamera)),
+        onTap: (point) => setSelectedPin(findPinAt(point, pins, camera)),
+    });
+
+    useImperativeHandle(ref, () => ({
+        fitRoute: () => setMovedCamera(null),
+        centerOn: (center) =>
+            setMovedCamera({
+                center,
+                anchor: fittedCamera.anchor,
+                metersPerPixel: camera.metersPerPixel,
+            }),
+    }));
+
+    return (
+        <GestureDetector gesture={gesture}>
+            <View collapsable={false} style={StyleSheet.absoluteFill}>
+                <MapDrawing
+                    route={route}
+                    otherRoutes={otherRoutes}
+                    pins={pins}
+                    camera={camera}
+                    size={size}
+                    labelBounds={uncoveredRect}
+                />
+                {position && <PositionDot position={position} camera={camera} />}
+                {cursor && <CursorDot point={projectToScreen(cursor, camera)} />}
+                <MapScale
+                    metersPerPixel={camera.metersPerPixel}
+                    bottom={padding.bottom + spacing.md}
+                />
+                {selectedPin && (
+                    <PinCallout pin={selectedPin} camera={camera} bounds={uncoveredRect} />
+                )}
+            </View>
+        </GestureDetector>
+    );
+}
+
+/** Draws the route without a base map, so it needs neither a network nor a key. */
+export function SvgRouteMap(props: RouteMapProps) {
+    const [size, handleLayout] = useLayoutSize();
+
+    return (
+        <MapBackground style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+            {size && <InteractiveMap key={props.route.id} {...props} size={size} />}
+        </MapBackground>
+    );
+}
