@@ -53,11 +53,12 @@ export function evaluateHealth(input: HealthInput): HealthEvaluation {
     const cautionFlags = flags.filter((flag) => flag.result === 'caution');
     const orderedFlags = [...blockingFlags, ...cautionFlags];
 
-    // Advice for the climb itself would contradict a result that advises against climbing.
-    const advice =
-        blockingFlags.length > 0
-            ? blockingFlags.flatMap((flag) => flag.advice)
-            : [...cautionFlags.flatMap((flag) => flag.advice), ...collectPreparationAdvice(input)];
+    // Caution advice is for the climb itself, and would contradict advice not to climb.
+    const decidingFlags = blockingFlags.length > 0 ? blockingFlags : cautionFlags;
+    const advice = [
+        ...decidingFlags.flatMap((flag) => flag.advice),
+        ...collectPreparationAdvice(input),
+    ];
 
     return {
         result: orderedFlags[0]?.result ?? 'fit',

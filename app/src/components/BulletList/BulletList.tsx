@@ -14,7 +14,7 @@ interface BulletListProps {
 
 export function BulletList({
     items,
-    icon = 'circle-small',
+    icon = 'circle-medium',
     iconColor = 'fill',
     variant,
 }: BulletListProps) {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import NativeModal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useColors } from '../../theme';
 import { useStyles } from './style';
 
@@ -19,7 +19,7 @@ interface ModalProps {
 export function Modal({ label, position, isVisible, onClose, children }: ModalProps) {
     const styles = useStyles();
     const colors = useColors();
-    const frame = useSafeAreaFrame();
+    const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const isSliding = !useReducedMotion() && position === 'bottom';
 
@@ -36,8 +36,8 @@ export function Modal({ label, position, isVisible, onClose, children }: ModalPr
             backdropOpacity={0.6}
             // Any other value makes the backdrop flash as the modal closes.
             backdropTransitionOutTiming={1}
-            deviceHeight={frame.height}
-            deviceWidth={frame.width}
+            deviceHeight={height}
+            deviceWidth={width}
             statusBarTranslucent
             useNativeDriverForBackdrop
             style={styles.modal}

@@ -52,7 +52,7 @@ export function MedicalHistory({ draft, notesError, scrollRef, onChange }: Medic
                 <Text color="textSecondary">Select everything that applies to you.</Text>
             </View>
             <View style={styles.conditions}>
-                {HEALTH_CONDITION_IDS.map((conditionId) => {
+                {HEALTH_CONDITION_IDS.map((conditionId, index) => {
                     const isSelected = draft.conditions.includes(conditionId);
                     const label = getConditionLabel(conditionId);
                     return (
@@ -62,7 +62,11 @@ export function MedicalHistory({ draft, notesError, scrollRef, onChange }: Medic
                             aria-label={label}
                             aria-checked={isSelected}
                             onPress={() => toggleCondition(conditionId)}
-                            style={[styles.condition, isSelected && styles.selectedCondition]}
+                            style={[
+                                styles.condition,
+                                index % 2 === 0 ? styles.leftCondition : styles.rightCondition,
+                                isSelected && styles.selectedCondition,
+                            ]}
                         >
                             <Icon
                                 name={isSelected ? 'check-bold' : 'plus'}

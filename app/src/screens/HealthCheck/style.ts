@@ -8,7 +8,6 @@ export const useStyles = createStyleHook((colors) => ({
     conditions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     condition: {
         minHeight: TOUCH_TARGET,
-        minWidth: '36%',
         maxWidth: '100%',
         flexGrow: 1,
         flexDirection: 'row',
@@ -18,6 +17,9 @@ export const useStyles = createStyleHook((colors) => ({
         borderRadius: radii.card,
         backgroundColor: colors.surface,
     },
+    // Minimum widths align two columns, and still let large text wrap to one.
+    leftCondition: { minWidth: '41%' },
+    rightCondition: { minWidth: '56%' },
     selectedCondition: { backgroundColor: colors.action },
     conditionLabel: { flexShrink: 1 },
     progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -1,5 +1,5 @@
 import { getMountain } from '@puncak/core';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { ContentImage } from '../../components/ContentImage/ContentImage';
 import type { IconName } from '../../components/Icon/Icon';
@@ -10,7 +10,6 @@ import { PlanTripButton } from './PlanTripButton';
 import { useStyles } from './style';
 import { UnreadableDataNotice } from './UnreadableDataNotice';
 
-const IMAGE_HEIGHT_RATIO = 0.33;
 const STEPS: { label: string; icon: IconName }[] = [
     { label: 'Gear', icon: 'bag-personal-outline' },
     { label: 'Health', icon: 'heart-pulse' },
@@ -19,15 +18,14 @@ const STEPS: { label: string; icon: IconName }[] = [
 
 export function NoTrips() {
     const styles = useStyles();
-    const imageHeight = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
 
     return (
-        <ScrollView contentContainerStyle={[styles.content, styles.spaced]}>
+        <ScrollView contentContainerStyle={[styles.content, styles.spaced, styles.growing]}>
             <UnreadableDataNotice />
-            <Card isFlush style={styles.imageCard}>
+            <Card isFlush style={[styles.imageCard, styles.growing]}>
                 <ContentImage
                     imageUrl={getMountain('prau').imageUrl}
-                    style={{ height: imageHeight }}
+                    style={styles.invitationImage}
                 />
                 <View style={styles.cardBody}>
                     <View style={styles.invitation}>

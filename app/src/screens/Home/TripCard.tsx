@@ -53,6 +53,7 @@ export function TripCard({ trip, onDelete, footer, children }: TripCardProps) {
         <SwipeRow
             ref={rowRef}
             disableRightSwipe
+            recalculateHiddenLayout
             closeOnRowPress={false}
             rightOpenValue={-DELETE_ACTION_WIDTH}
             directionalDistanceChangeThreshold={10}

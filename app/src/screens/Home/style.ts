@@ -7,6 +7,8 @@ export const useStyles = createStyleHook((colors) => ({
     spaced: { gap: spacing.md },
     imageCard: { borderRadius: radii.imageCard },
     cardBody: { gap: spacing.lg, padding: spacing.lg },
+    growing: { flexGrow: 1 },
+    invitationImage: { flexGrow: 1, minHeight: 160 },
     invitation: { gap: spacing.xs },
     steps: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     step: { flexGrow: 1, minWidth: '30%', padding: spacing.md, gap: spacing.sm },

@@ -51,7 +51,7 @@ export function SeasonSection({ mountain }: { mountain: Mountain }) {
                     })}
                 </View>
                 <View aria-hidden style={styles.legend}>
-                    <Badge label="Dry season" tone="action" />
+                    <Badge label="Best months" tone="action" />
                     <Badge label="Wetter" />
                     {usualClosureMonths.length > 0 && (
                         <Badge label="Usually closed" tone="danger" />

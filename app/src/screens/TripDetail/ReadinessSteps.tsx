@@ -55,7 +55,7 @@ export function ReadinessSteps({ tripId, readiness }: { tripId: string; readines
             <Step
                 isLast
                 number={3}
-                title="Ready to climb"
+                title={readiness.healthResult === 'not_recommended' ? 'Not ready' : 'Ready'}
                 description="Unlocks when both checks pass"
                 status="locked"
                 trailing={<Icon name="flag-outline" color="textSecondary" />}

@@ -31,7 +31,7 @@ export function ReadyStrip({ isFit }: { isFit: boolean }) {
     }, [connectorScale, pillScale]);
 
     return (
-        <View accessible style={styles.strip}>
+        <View accessible testID="ready-strip" style={styles.strip}>
             <View style={styles.stripStep}>
                 <Icon name="check-circle" size={18} color="mint" />
                 <Text variant="secondary" weight="medium" color="onPrimary">
