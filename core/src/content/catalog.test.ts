@@ -1,4 +1,14 @@
-import { gearItems, getMountain, isBundledLink, mountains, routes, topics } from './catalog';
+import {
+    gearItems,
+    getGearItem,
+    getMountain,
+    getTopic,
+    getTopicsRelatedToGear,
+    isBundledLink,
+    mountains,
+    routes,
+    topics,
+} from './catalog';
 
 describe('bundled content', () => {
     it.each([
@@ -22,6 +32,28 @@ describe('getMountain', () => {
         expect(() => getMountain('everest')).toThrow(
             'mountainId "everest" is not in the bundled mountains',
         );
+    });
+});
+
+describe('getGearItem', () => {
+    it('throws an error that names an unknown id', () => {
+        expect(() => getGearItem('ice-axe')).toThrow('itemId "ice-axe" is not in the bundled gear');
+    });
+});
+
+describe('getTopic', () => {
+    it('throws an error that names an unknown id', () => {
+        expect(() => getTopic('skiing')).toThrow('topicId "skiing" is not in the bundled topics');
+    });
+});
+
+describe('getTopicsRelatedToGear', () => {
+    it('returns the topics that list the item', () => {
+        expect(getTopicsRelatedToGear('dust-mask').map(({ id }) => id)).toEqual(['volcano-safety']);
+    });
+
+    it('returns a topic for every gear item', () => {
+        expect(gearItems.filter(({ id }) => getTopicsRelatedToGear(id).length === 0)).toEqual([]);
     });
 });
 

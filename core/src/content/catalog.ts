@@ -26,8 +26,28 @@ export function findGearItem(itemId: string): GearItem | undefined {
     return gearItems.find(({ id }) => id === itemId);
 }
 
+export function getGearItem(itemId: string): GearItem {
+    const item = findGearItem(itemId);
+    if (!item) {
+        throw new Error(`itemId "${itemId}" is not in the bundled gear`);
+    }
+    return item;
+}
+
 export function findTopic(topicId: string): Topic | undefined {
     return topics.find(({ id }) => id === topicId);
+}
+
+export function getTopic(topicId: string): Topic {
+    const topic = findTopic(topicId);
+    if (!topic) {
+        throw new Error(`topicId "${topicId}" is not in the bundled topics`);
+    }
+    return topic;
+}
+
+export function getTopicsRelatedToGear(itemId: string): Topic[] {
+    return topics.filter(({ relatedGearIds }) => relatedGearIds.includes(itemId));
 }
 
 export function isBundledLink(link: { type: string; id: string }): link is ContentLink {
