@@ -1,6 +1,6 @@
 import { getElement } from './getElement';
-import { getMinuteOfDay, START_STEP_MINUTES } from './startTimes';
-import { MINUTES_PER_DAY, resetScheduleForRoute } from './tripSchedule';
+import { getMinuteOfDay } from './startTimes';
+import { resetScheduleForRoute } from './tripSchedule';
 import type { TripSchedule } from './tripSchedule';
 import type { Itinerary, Waypoint } from './types';
 
@@ -14,13 +14,6 @@ function toOvernightStops(nights: Waypoint[]): TripSchedule['overnightStops'] {
 /** The start of one day in minutes after midnight at the mountain. */
 export function getStartMinute({ days, utcOffsetMinutes }: Itinerary, dayIndex: number): number {
     return getMinuteOfDay(getElement(days, dayIndex).startTimestamp, utcOffsetMinutes);
-}
-
-/** Moves `startMinute` to the next multiple of the step, wrapping at midnight. */
-export function stepStartMinute(startMinute: number, direction: 1 | -1): number {
-    const round = direction === 1 ? Math.floor : Math.ceil;
-    const stepCount = round(startMinute / START_STEP_MINUTES) + direction;
-    return (stepCount * START_STEP_MINUTES + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
 /**

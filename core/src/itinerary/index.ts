@@ -3,6 +3,7 @@ export * from './editSchedule';
 export * from './formatItinerary';
 export { isAboveSleepLimit, isCamp, listOvernightOptions } from './overnightSites';
 export * from './planProblems';
+export * from './share/buildShareText';
 export { calculateSunTimes } from './sunTimes';
 export * from './timeline';
 export * from './tripSchedule';

@@ -18,6 +18,7 @@ export interface PlanFix {
 
 export interface PlanProblem {
     kind: 'pastTurnaround' | 'permitExceeded' | 'longDay' | 'shortRest' | 'earlyArrival';
+    severity: 'danger' | 'caution';
     title: string;
     detail: string;
     /** Null when no plan that the app may propose avoids the problem. */
@@ -38,6 +39,7 @@ const detectPastTurnaround: ProblemDetector = (itinerary, input) => {
     const { startTimestamp } = getElement(buildItinerary({ ...input, schedule }).days, dayIndex);
     return {
         kind: 'pastTurnaround',
+        severity: 'danger',
         title: 'This plan misses the turnaround',
         detail: `You would leave the top at ${formatTime(topStop.departureTimestamp)}. Start down by ${formatTime(topStop.turnaroundTimestamp)} to avoid afternoon storms and darkness.`,
         fix: { label: `Start at ${formatTime(startTimestamp)}`, schedule },
@@ -51,6 +53,7 @@ const detectPermitExceeded: ProblemDetector = ({ nights, schedule }, input) => {
     }
     return {
         kind: 'permitExceeded',
+        severity: 'caution',
         title: 'Longer than the permit allows',
         detail: `Permits here were reported to cover ${formatCount(permittedNightCount, 'night')}. This plan has ${nights.length}.`,
         fix: null,
@@ -64,6 +67,7 @@ const detectLongDay: ProblemDetector = ({ days }) => {
     }
     return {
         kind: 'longDay',
+        severity: 'caution',
         title: `${formatDuration(walkingMinutes)} of walking in one day`,
         detail: `More than ${MAX_DAY_WALKING_MINUTES / 60} hours is a very long day. Where a night can shorten it, sleep at or below ${formatMeters(MAX_SLEEP_ELEVATION_M)}.`,
         fix: null,
@@ -82,6 +86,7 @@ const detectShortRest: ProblemDetector = ({ days }) => {
     }
     return {
         kind: 'shortRest',
+        severity: 'caution',
         title: `Only ${formatDuration(restMinutes)} to sleep`,
         detail: 'Reach camp earlier, or leave it later.',
         fix: null,
@@ -96,6 +101,7 @@ const detectEarlyArrival: ProblemDetector = ({ days, schedule, topTimestamp }) =
     }
     return {
         kind: 'earlyArrival',
+        severity: 'caution',
         title: `At the top ${formatDuration(waitMinutes)} before sunrise`,
         detail: 'That means a long, cold wait or a descent in the dark.',
         fix: { label: 'Arrive for sunrise', schedule: { ...schedule, isSunriseArrival: true } },

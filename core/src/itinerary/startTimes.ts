@@ -7,8 +7,8 @@ import type { DaySpan, Waypoint } from './types';
 import { getTop, getWalkingMinutes, isSummitDay } from './waypoints';
 
 export const TOP_STOP_MINUTES = 30;
-export const SUNRISE_LEAD_MINUTES = 15;
-export const START_STEP_MINUTES = 15;
+const SUNRISE_LEAD_MINUTES = 15;
+const START_STEP_MINUTES = 15;
 const SUNSET_MARGIN_MINUTES = 30;
 /** Slack that a default start leaves before the turnaround or the sunset margin. */
 const DEFAULT_SLACK_MINUTES = 30;

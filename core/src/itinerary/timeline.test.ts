@@ -1,6 +1,6 @@
 import { buildItinerary } from './buildItinerary';
 import { buildInput } from './test/itineraryBuilders';
-import { buildTimeline, isUnconfirmedNight } from './timeline';
+import { buildTimeline, buildTripOutline, isUnconfirmedNight } from './timeline';
 
 function listEventKinds(routeId: string, dayIndex: number): string[][] {
     const { days } = buildItinerary(buildInput(routeId, { isSunriseArrival: true }));
@@ -29,4 +29,10 @@ it.each([
     const [section] = buildTimeline(buildItinerary(buildInput(routeId)).days[0]!, false);
 
     expect(section!.events.some(isUnconfirmedNight)).toBe(expected);
+});
+
+it('outlines a three-day trip with one start', () => {
+    const events = buildTripOutline(buildItinerary(buildInput('rinjani-sembalun')));
+
+    expect(events.map(({ kind }) => kind)).toEqual(['start', 'night', 'top', 'night', 'finish']);
 });

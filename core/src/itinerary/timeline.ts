@@ -1,6 +1,6 @@
 import { isCamp } from './overnightSites';
 import type { Checkpoint } from '../content';
-import type { ItineraryDay, TimedWaypoint } from './types';
+import type { Itinerary, ItineraryDay, TimedWaypoint } from './types';
 
 export type TimelineEventKind =
     | 'start'
@@ -41,6 +41,14 @@ function getEventKind(waypoint: TimedWaypoint, day: ItineraryDay, isLastDay: boo
     return waypoint.stage === 'top' ? 'top' : 'checkpoint';
 }
 
+function listWaypointEvents(day: ItineraryDay, isLastDay: boolean): TimelineEvent[] {
+    return day.waypoints.map((waypoint) => ({
+        kind: getEventKind(waypoint, day, isLastDay),
+        timestamp: waypoint.timestamp,
+        checkpoint: waypoint.checkpoint,
+    }));
+}
+
 function sortByTime(events: TimelineEvent[]): TimelineEvent[] {
     return events.sort((first, second) => first.timestamp - second.timestamp);
 }
@@ -48,11 +56,7 @@ function sortByTime(events: TimelineEvent[]): TimelineEvent[] {
 /** Orders one day's checkpoints and sun times. A summit day is split at the top. */
 export function buildTimeline(day: ItineraryDay, isLastDay: boolean): TimelineSection[] {
     const events = sortByTime([
-        ...day.waypoints.map((waypoint): TimelineEvent => ({
-            kind: getEventKind(waypoint, day, isLastDay),
-            timestamp: waypoint.timestamp,
-            checkpoint: waypoint.checkpoint,
-        })),
+        ...listWaypointEvents(day, isLastDay),
         { kind: 'sunrise', timestamp: day.sunriseTimestamp, checkpoint: null },
         { kind: 'sunset', timestamp: day.sunsetTimestamp, checkpoint: null },
     ]);
@@ -77,4 +81,13 @@ export function buildTimeline(day: ItineraryDay, isLastDay: boolean): TimelineSe
             ],
         },
     ];
+}
+
+/** The whole trip in a few events: the start, the nights, the top and the finish. */
+export function buildTripOutline({ days }: Itinerary): TimelineEvent[] {
+    return days.flatMap((day, dayIndex) =>
+        listWaypointEvents(day, dayIndex === days.length - 1).filter(
+            ({ kind }) => kind !== 'checkpoint' && (kind !== 'start' || dayIndex === 0),
+        ),
+    );
 }

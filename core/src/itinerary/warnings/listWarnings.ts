@@ -25,9 +25,9 @@ const RULES: WarningRule[] = [
 
 function listPlanWarnings({ itinerary, trip, mountain, route }: WarningContext): TripWarning[] {
     const input = { mountain, route, date: trip.date, schedule: itinerary.schedule };
-    return findPlanProblems(itinerary, input).map(({ kind, title, detail }) => ({
+    return findPlanProblems(itinerary, input).map(({ kind, severity, title, detail }) => ({
         kind,
-        severity: kind === 'pastTurnaround' ? 'danger' : 'caution',
+        severity,
         title,
         detail,
         target: { type: 'itinerary' },

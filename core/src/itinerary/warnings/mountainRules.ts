@@ -24,7 +24,7 @@ export const checkSeason: WarningRule = (context) => {
             severity: 'danger',
             title: `Usually closed in ${formatMonth(closedMonth)}`,
             detail: `Confirm that ${name} is open before you travel, or change the date.`,
-            target: { type: 'mountain' },
+            target: { type: 'editPlan' },
         };
     }
     const wetMonth = months.find((month) => month < season.fromMonth || month > season.toMonth);

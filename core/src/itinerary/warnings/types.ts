@@ -27,7 +27,7 @@ export type WarningKind =
 
 /** Where a tap on the warning leads. */
 export type WarningTarget =
-    | { type: 'gearCheck' | 'healthCheck' | 'itinerary' | 'mountain' }
+    | { type: 'gearCheck' | 'healthCheck' | 'itinerary' | 'mountain' | 'editPlan' }
     | { type: 'topic'; topicId: string }
     | { type: 'website'; url: string };
 
