@@ -1,4 +1,4 @@
-import { CHAT_INTENTS, MAX_REPLY_LENGTH, countCharacters, sanitizeLinks } from '@puncak/core';
+import { CHAT_INTENTS, MAX_REPLY_LENGTH, bundledLinksSchema, countCharacters } from '@puncak/core';
 import axios from 'axios';
 import * as v from 'valibot';
 import type { ChatService } from './chat.service';
@@ -11,10 +11,7 @@ const replySchema = v.object({
         v.nonEmpty(),
         v.check((text) => countCharacters(text) <= MAX_REPLY_LENGTH),
     ),
-    links: v.pipe(
-        v.array(v.object({ type: v.string(), id: v.string() })),
-        v.transform(sanitizeLinks),
-    ),
+    links: bundledLinksSchema,
     intent: v.optional(v.picklist(CHAT_INTENTS), 'hiking'),
 });
 

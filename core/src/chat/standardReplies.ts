@@ -1,15 +1,18 @@
 import { searchContent } from '../assistant';
+import { LOCAL_EMERGENCY_NUMBER, SEARCH_AND_RESCUE_NUMBER } from '../emergency';
 import { MAX_LINK_COUNT } from './limits';
 import type { ChatReply } from './types';
 
 export const EMERGENCY_REPLY_TEXT =
-    'Call Basarnas search and rescue on 115. It is free, day and night. You can also try 112, ' +
-    'where available. Say where you are, what happened and how many of you there are.';
+    `Basarnas search and rescue answers ${SEARCH_AND_RESCUE_NUMBER} day and night, for free. ` +
+    `Or try ${LOCAL_EMERGENCY_NUMBER}, where available. ` +
+    'Say where you are, what happened and how many need help.';
 
 export const OFF_TOPIC_REPLY: ChatReply = {
     text:
         'I can only help with hiking: mountains, routes, gear, weather and staying safe. ' +
-        'If someone is in danger, call search and rescue on 115, or 112 where available.',
+        `If someone is in danger, call search and rescue on ${SEARCH_AND_RESCUE_NUMBER}, ` +
+        `or ${LOCAL_EMERGENCY_NUMBER} where available.`,
     links: [],
     intent: 'off_topic',
 };
