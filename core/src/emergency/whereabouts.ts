@@ -1,8 +1,8 @@
 import { getMountain } from '../content';
 import type { Coordinate, Route } from '../content';
-import { findNearestCheckpoint } from '../route';
+import { findNearestCheckpoint, formatDistance } from '../route';
 import type { NearestCheckpoint } from '../route';
-import { formatCount, formatKilometers, formatMeters } from '../text';
+import { formatCount } from '../text';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 
 /** Beyond this distance a checkpoint does not help rescuers find a hiker who is off the route. */
@@ -40,8 +40,7 @@ export function describeCheckpointDistance(nearest: NearestCheckpoint): string {
     if (distanceM <= AT_CHECKPOINT_DISTANCE_M) {
         return `At ${checkpoint.name}`;
     }
-    const roundedM = Math.round(distanceM / 10) * 10;
-    const distance = roundedM < 1000 ? formatMeters(roundedM) : formatKilometers(roundedM / 1000);
+    const distance = formatDistance(distanceM);
     return `${isOnRoute ? 'About' : 'Off the route, about'} ${distance} from ${checkpoint.name}`;
 }
 

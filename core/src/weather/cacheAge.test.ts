@@ -13,6 +13,10 @@ describe('isForecastFresh', () => {
         expect(isForecastFresh(FETCHED_AT, FETCHED_AT + ageMinutes * MINUTE_MS)).toBe(expected);
     });
 
+    it('returns true when now is rounded down to the minute of the fetch', () => {
+        expect(isForecastFresh(FETCHED_AT + 59_000, FETCHED_AT)).toBe(true);
+    });
+
     it('returns false after the clock is set back', () => {
         expect(isForecastFresh(FETCHED_AT, FETCHED_AT - 10 * MINUTE_MS)).toBe(false);
     });

@@ -1,12 +1,22 @@
-import { formatClockTime, formatDate, getUtcOffsetMinutes, HOUR_MS, toCalendarDate } from '../time';
+import {
+    formatClockTime,
+    formatDate,
+    getUtcOffsetMinutes,
+    HOUR_MS,
+    MINUTE_MS,
+    toCalendarDate,
+} from '../time';
 import type { TimeZone } from '../time';
 
 const CACHE_TTL_MS = HOUR_MS;
 
-/** A `fetchedAt` after `now` means that the clock was set back, so the age is unknown. */
+/**
+ * `now` may be rounded down to the minute. A `fetchedAt` further in the future means that the
+ * clock was set back, so the age is unknown.
+ */
 export function isForecastFresh(fetchedAt: number, now: number): boolean {
     const ageMs = now - fetchedAt;
-    return ageMs >= 0 && ageMs < CACHE_TTL_MS;
+    return ageMs > -MINUTE_MS && ageMs < CACHE_TTL_MS;
 }
 
 /** "Updated 09:20 WIB", or "Updated Sat 10 Jul, 18:00 WIB" on another day at the mountain. */

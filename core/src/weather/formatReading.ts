@@ -7,6 +7,11 @@ export function formatTemperature(celsius: number | null): string {
     return `${rounded < 0 ? '−' : ''}${Math.abs(rounded)}°`;
 }
 
+/** "6°" or "unknown", for use in a sentence. */
+export function describeTemperature(celsius: number | null): string {
+    return celsius === null ? 'unknown' : formatTemperature(celsius);
+}
+
 /** "12 km/h" or "unknown" */
 export function formatWindSpeed(speedKmh: number | null): string {
     return speedKmh === null ? 'unknown' : `${Math.round(speedKmh)} km/h`;

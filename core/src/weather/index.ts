@@ -1,6 +1,7 @@
 export * from './cacheAge';
 export * from './forecastSummary';
 export * from './formatReading';
+export * from './isNight';
 export * from './schemas';
 export * from './summitOutlook';
 export * from './tripForecast';

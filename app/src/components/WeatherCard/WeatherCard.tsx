@@ -1,5 +1,63 @@
 import type { Mountain } from '@puncak/core';
+import { formatUpdatedLabel, formatWindSpeed, getSummitOutlook, isNight } from '@puncak/core';
+import { useForecast } from '../../hooks/useForecast';
+import { useNow } from '../../hooks/useNow';
+import { Card } from '../Card/Card';
+import { ExpiredForecastNotice } from '../ForecastStatus/ExpiredForecastNotice';
+import { ForecastSkeleton } from '../ForecastStatus/ForecastSkeleton';
+import { ForecastUnavailable } from '../ForecastStatus/ForecastUnavailable';
+import { Text } from '../Text/Text';
+import { WeatherAttribution } from '../WeatherAttribution/WeatherAttribution';
+import { WeatherConditions } from '../WeatherConditions/WeatherConditions';
+import { ForecastDays } from './ForecastDays';
 
-export function WeatherCard(_props: { mountain: Mountain }) {
-    return null;
+const SKELETON_BODY_HEIGHT = 120;
+
+export function WeatherCard({ mountain }: { mountain: Mountain }) {
+    const now = useNow();
+    const { forecast, isLoading, retry } = useForecast(mountain, 'daily');
+    const outlook = forecast && getSummitOutlook(forecast, now, mountain.timeZone);
+
+    if (!outlook || outlook.days.length === 0) {
+        return (
+            <Card>
+                {isLoading ? (
+                    <ForecastSkeleton bodyHeight={SKELETON_BODY_HEIGHT} />
+                ) : (
+                    <ForecastUnavailable onRetry={retry} />
+                )}
+            </Card>
+        );
+    }
+
+    const { current, days } = outlook;
+    const updatedLabel = formatUpdatedLabel(forecast.fetchedAt, now, mountain.timeZone);
+    return (
+        <Card>
+            {current ? (
+                <WeatherConditions
+                    weatherCode={current.weatherCode}
+                    temperatureC={current.temperatureC}
+                    isNight={isNight(mountain, now)}
+                    detail={`Summit · wind ${formatWindSpeed(current.windSpeedKmh)}`}
+                />
+            ) : (
+                <>
+                    <Text variant="label">Summit forecast</Text>
+                    <ExpiredForecastNotice
+                        updatedLabel={updatedLabel}
+                        isUpdating={isLoading}
+                        onRetry={retry}
+                    />
+                </>
+            )}
+            <ForecastDays days={days} />
+            {current && (
+                <Text variant="caption" color="textSecondary">
+                    {`${updatedLabel} · Summit wind can be stronger`}
+                </Text>
+            )}
+            <WeatherAttribution />
+        </Card>
+    );
 }

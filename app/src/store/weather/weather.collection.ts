@@ -1,9 +1,18 @@
+import { hourlySeriesSchema, summitWeatherSchema } from '@puncak/core';
+import * as v from 'valibot';
 import type { StoredCollection } from '../persistence/StoredCollection';
+import type { MountainForecasts } from './weather.slice';
+import { forecastsRestored } from './weather.slice';
 
-export const weatherCollection: StoredCollection<unknown> = {
+const recordSchema = v.object({
+    daily: v.optional(v.object({ fetchedAt: v.number(), weather: summitWeatherSchema })),
+    hourly: v.optional(v.object({ fetchedAt: v.number(), series: hourlySeriesSchema })),
+});
+
+export const weatherCollection: StoredCollection<MountainForecasts> = {
     name: 'weather',
-    select: () => ({}),
-    encode: (value) => value,
-    decode: (data) => data,
-    restore: (payload) => ({ type: 'weather/restored', payload }),
+    select: (state) => state.weather.forecasts,
+    encode: (forecasts) => forecasts,
+    decode: (data) => v.parse(recordSchema, data),
+    restore: forecastsRestored,
 };
