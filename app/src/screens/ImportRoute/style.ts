@@ -1,0 +1,24 @@
+import { createStyleHook, radii, spacing } from '../../theme';
+
+export const useStyles = createStyleHook((colors) => ({
+    progressHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    progressLabel: { flex: 1 },
+    progressTrack: {
+        height: 6,
+        overflow: 'hidden',
+        borderRadius: radii.pill,
+        backgroundColor: colors.divider,
+    },
+    progressFill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.fill },
+    failure: { gap: 0, paddingTop: 0 },
+    map: { height: 220, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+    figures: { gap: spacing.md, padding: spacing.lg },
+    checkpoint: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: spacing.md,
+    },
+    checkpointDistance: { minWidth: 58 },
+    checkpointName: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+}));
