@@ -39,7 +39,7 @@ export const lightColors = {
     shadow: 'rgba(38, 70, 83, 0.08)',
     mapTop: '#D3E9DF',
     mapBottom: '#EAF1E6',
-    mapLabel: 'rgba(255, 255, 255, 0.78)',
+    mapLabel: '#FFFFFF',
 };
 
 export type Colors = typeof lightColors;
@@ -68,7 +68,7 @@ export const darkColors: Colors = {
     shadow: 'transparent',
     mapTop: '#10272B',
     mapBottom: '#0A151A',
-    mapLabel: 'rgba(33, 55, 64, 0.82)',
+    mapLabel: '#213740',
 };
 
 export const toneColors = {

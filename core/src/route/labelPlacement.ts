@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from './distance';
 import {
     clamp,
     createCenteredRect,
@@ -5,25 +6,22 @@ import {
     doRectsOverlap,
     isPointInRect,
     isRectInside,
+    measureDistanceToSegment,
     type Point,
     type Rect,
     type Size,
 } from './geometry';
 
-const PIN_GAP_PX = 5;
-const CLEARANCE_PX = 2;
-const DIAGONAL = Math.SQRT1_2;
-/** In order of preference: beside the pin, at its corners, then above and below it. */
-const DIRECTIONS: Point[] = [
-    { x: 1, y: 0 },
-    { x: -1, y: 0 },
-    { x: DIAGONAL, y: -DIAGONAL },
-    { x: -DIAGONAL, y: DIAGONAL },
-    { x: DIAGONAL, y: DIAGONAL },
-    { x: -DIAGONAL, y: -DIAGONAL },
-    { x: 0, y: -1 },
-    { x: 0, y: 1 },
-];
+/** Distances between a pin's edge and its label, in order of preference. */
+const PIN_GAPS_PX = [7, 20, 36];
+const CLEARANCE_PX = 3;
+/** Degrees clockwise from the right, in order of preference: beside the pin, then diagonal. */
+const ANGLES = [0, 180, -45, 135, 45, -135, -90, 90, 22, -158, -22, 158];
+// Rounding makes the components along the axes exactly 0, which Math.sign relies on.
+const DIRECTIONS = ANGLES.map((degrees) => ({
+    x: Number(Math.cos(degrees * RADIANS_PER_DEGREE).toFixed(3)),
+    y: Number(Math.sin(degrees * RADIANS_PER_DEGREE).toFixed(3)),
+}));
 
 export interface LabelRequest {
     anchor: Point;
@@ -33,18 +31,49 @@ export interface LabelRequest {
     isEssential: boolean;
 }
 
-function listCandidates({ anchor, pinRadius, size }: LabelRequest, bounds: Rect): Rect[] {
-    const distance = pinRadius + PIN_GAP_PX;
-    return DIRECTIONS.map(({ x, y }) => {
-        const center = {
-            x: anchor.x + x * distance + (Math.sign(x) * size.width) / 2,
-            y: anchor.y + y * distance + (Math.sign(y) * size.height) / 2,
-        };
-        const rect = createCenteredRect(center, size);
-        // A label above or below its pin can slide sideways to stay inside the bounds.
-        const maxX = bounds.x + bounds.width - size.width;
-        return x === 0 ? { ...rect, x: clamp(rect.x, bounds.x, maxX) } : rect;
-    });
+export interface LabelPlacement {
+    rect: Rect;
+    /** The leader line, from the pin to the inside of the label. */
+    leader: [Point, Point];
+}
+
+function placeInDirection(
+    { anchor, pinRadius, size }: LabelRequest,
+    direction: Point,
+    gap: number,
+    bounds: Rect,
+): LabelPlacement {
+    // A label is a pill: the leader ends at the center of its nearer cap, or at its middle.
+    const capRadius = size.height / 2;
+    const distance = pinRadius + gap + capRadius;
+    const end = { x: anchor.x + direction.x * distance, y: anchor.y + direction.y * distance };
+    const centerX = end.x + Math.sign(direction.x) * (size.width / 2 - capRadius);
+    const rect = createCenteredRect({ x: centerX, y: end.y }, size);
+    // Near an edge, the label slides sideways along the end of its leader.
+    const x = clamp(rect.x, bounds.x, bounds.x + bounds.width - size.width);
+    return { rect: { ...rect, x }, leader: [anchor, end] };
+}
+
+function doesCoverPin({ x, y, width, height }: Rect, { anchor, pinRadius }: LabelRequest): boolean {
+    const capRadius = height / 2;
+    const leftCap = { x: x + capRadius, y: y + capRadius };
+    const rightCap = { x: x + width - capRadius, y: y + capRadius };
+    return (
+        measureDistanceToSegment(anchor, leftCap, rightCap) < capRadius + pinRadius + CLEARANCE_PX
+    );
+}
+
+/** A leader that emerges from under a larger pin would appear to name that pin. */
+function doesPassUnderPin(
+    { leader }: LabelPlacement,
+    request: LabelRequest,
+    pin: LabelRequest,
+): boolean {
+    return (
+        !request.isEssential &&
+        pin.isEssential &&
+        measureDistanceToSegment(pin.anchor, ...leader) < pin.pinRadius
+    );
 }
 
 function addClearance({ x, y, width, height }: Rect): Rect {
@@ -62,40 +91,50 @@ function doesCoverLine(rect: Rect, lines: readonly Point[][]): boolean {
     );
 }
 
+function doLabelsConflict(first: LabelPlacement, second: LabelPlacement): boolean {
+    return (
+        doRectsOverlap(addClearance(first.rect), second.rect) ||
+        doesSegmentCrossRect(...first.leader, second.rect) ||
+        doesSegmentCrossRect(...second.leader, first.rect)
+    );
+}
+
 /**
  * Greedy placement inside `bounds`, clear of every pin, of the other labels and of `lines`.
- * Returns one rectangle per request, or null where the label has no room or its pin is outside.
+ * Returns one placement per request, or null where the label has no room or its pin is outside.
  */
 export function placeLabels(
     requests: readonly LabelRequest[],
     lines: readonly Point[][],
     bounds: Rect,
-): (Rect | null)[] {
-    const obstacles = requests.map(({ anchor, pinRadius }) =>
-        createCenteredRect(anchor, { width: 2 * pinRadius, height: 2 * pinRadius }),
-    );
+): (LabelPlacement | null)[] {
     const visibleRequests = requests.filter(({ anchor }) => isPointInRect(anchor, bounds));
-    const rectByRequest = new Map<LabelRequest, Rect>();
+    const placements = new Map<LabelRequest, LabelPlacement>();
 
     for (const request of [
         ...visibleRequests.filter(({ isEssential }) => isEssential),
         ...visibleRequests.filter(({ isEssential }) => !isEssential),
     ]) {
-        const ownPin = obstacles[requests.indexOf(request)];
-        const freeRects = listCandidates(request, bounds).filter(
-            (rect) =>
-                isRectInside(rect, bounds) &&
-                !obstacles.some(
-                    (obstacle) => obstacle !== ownPin && doRectsOverlap(rect, obstacle),
-                ),
+        const placedLabels = [...placements.values()];
+        const isFree = (candidate: LabelPlacement) =>
+            isRectInside(candidate.rect, bounds) &&
+            isPointInRect(candidate.leader[1], bounds) &&
+            !requests.some(
+                (pin) =>
+                    doesCoverPin(candidate.rect, pin) || doesPassUnderPin(candidate, request, pin),
+            ) &&
+            !placedLabels.some((label) => doLabelsConflict(candidate, label));
+        const candidates = PIN_GAPS_PX.flatMap((gap) =>
+            DIRECTIONS.map((direction) => placeInDirection(request, direction, gap, bounds)),
         );
-        const rect =
-            freeRects.find((candidate) => !doesCoverLine(addClearance(candidate), lines)) ??
-            (request.isEssential ? freeRects[0] : undefined);
-        if (rect) {
-            rectByRequest.set(request, rect);
-            obstacles.push(addClearance(rect));
+        const placement =
+            candidates.find(
+                (candidate) =>
+                    isFree(candidate) && !doesCoverLine(addClearance(candidate.rect), lines),
+            ) ?? (request.isEssential ? candidates.find(isFree) : undefined);
+        if (placement) {
+            placements.set(request, placement);
         }
     }
-    return requests.map((request) => rectByRequest.get(request) ?? null);
+    return requests.map((request) => placements.get(request) ?? null);
 }

@@ -4,6 +4,8 @@ import { projectToMeters, toCoordinate } from './projection';
 
 const MIN_METERS_PER_PIXEL = 0.5;
 const MAX_METERS_PER_PIXEL = 2000;
+/** In a small frame, the margins shrink to leave this share of it for the route. */
+const MIN_INNER_FRACTION = 0.7;
 /** Vertices closer than this to the previous one add no visible detail. */
 const MIN_VERTEX_SPACING_PX = 2;
 
@@ -42,6 +44,10 @@ function clampScale(metersPerPixel: number): number {
     return clamp(metersPerPixel, MIN_METERS_PER_PIXEL, MAX_METERS_PER_PIXEL);
 }
 
+function getInnerLength(length: number, margin: number): number {
+    return Math.max(1, length - 2 * margin, length * MIN_INNER_FRACTION);
+}
+
 /** The closest camera that shows all of `bounds` `margin` pixels inside the edges of `frame`. */
 export function fitCamera(
     { center, latSpan, lonSpan }: Bounds,
@@ -53,8 +59,8 @@ export function fitCamera(
         center,
     );
     const metersPerPixel = Math.max(
-        extent.x / Math.max(1, frame.width - 2 * margin.x),
-        extent.y / Math.max(1, frame.height - 2 * margin.y),
+        extent.x / getInnerLength(frame.width, margin.x),
+        extent.y / getInnerLength(frame.height, margin.y),
     );
     return { center, anchor: getRectCenter(frame), metersPerPixel: clampScale(metersPerPixel) };
 }

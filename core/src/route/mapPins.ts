@@ -5,7 +5,7 @@ import { calculateBounds, type Bounds } from './mapCamera';
 import { toCoordinate } from './projection';
 
 /** A summit farther than this from every checkpoint would shrink the route if kept in view. */
-const MAX_FRAMED_SUMMIT_DISTANCE_M = 2000;
+const MAX_FRAMED_SUMMIT_DISTANCE_M = 3000;
 
 /** `end` is the last checkpoint of a route that does not finish on the summit. */
 export type MapPinRole = 'trailhead' | 'checkpoint' | 'end' | 'summit';

@@ -2,6 +2,7 @@ import type { Rect } from '@puncak/core';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+const MIN_DRAG_DISTANCE = 4;
 const SCREEN_READER_STEP_COUNT = 10;
 
 interface ProfileSliderProps {
@@ -19,6 +20,8 @@ export function ProfileSlider({ plot, totalKm, valueKm, valueText, onChange }: P
     const drag = Gesture.Pan()
         .withTestId('profile-drag')
         .runOnJS(true)
+        // A vertical drag is left to the enclosing scroll view.
+        .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
         .onBegin(handleTouch)
         .onUpdate(handleTouch);
 

@@ -1,12 +1,14 @@
 import type { MapCamera, MapPin, Rect, Route, Size } from '@puncak/core';
-import { getRouteLines, projectLine } from '@puncak/core';
+import { formatSvgPath, getRouteLines, projectLine } from '@puncak/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
+import { useColors } from '../../theme';
 import { MapGrid } from './MapGrid';
 import { PinLayer } from './PinLayer';
 import { OtherRouteLines, RouteLine } from './RouteLine';
 import { useStyles } from './style';
+import { usePinLayout } from './usePinLayout';
 
 interface MapDrawingProps {
     route: Route;
@@ -21,17 +23,21 @@ interface MapDrawingProps {
 export const MapDrawing = memo(function MapDrawing(props: MapDrawingProps) {
     const { route, otherRoutes = [], pins, camera, size, labelBounds } = props;
     const styles = useStyles();
+    const colors = useColors();
     const lines = getRouteLines(route).map((line) => projectLine(line, camera));
     const otherLines = otherRoutes.flatMap(getRouteLines).map((line) => projectLine(line, camera));
+    const placedPins = usePinLayout(pins, camera, lines, labelBounds);
+    const leaders = placedPins.flatMap(({ label }) => (label ? [label.leader] : []));
 
     return (
         <View style={styles.layer}>
             <Svg width={size.width} height={size.height}>
                 <MapGrid camera={camera} size={size} />
-                {otherLines.length > 0 && <OtherRouteLines lines={otherLines} />}
+                <OtherRouteLines lines={otherLines} />
                 <RouteLine lines={lines} isDashed={route.track === null} />
+                <Path d={formatSvgPath(leaders)} stroke={colors.textSecondary} fill="none" />
             </Svg>
-            <PinLayer pins={pins} camera={camera} lines={lines} labelBounds={labelBounds} />
+            <PinLayer placedPins={placedPins} />
         </View>
     );
 });

@@ -1,12 +1,11 @@
-import type { MapCamera, MapPin, MapPinRole, Point, Rect } from '@puncak/core';
-import { placeLabels, projectToScreen } from '@puncak/core';
-import { useMemo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import type { MapPin, MapPinRole, Point, Rect } from '@puncak/core';
+import { View } from 'react-native';
 import type { IconName } from '../Icon/Icon';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
-import { estimateLabelSize, getLabelText, MAX_LABEL_FONT_SCALE } from './pinLabel';
+import { getLabelText, MAX_LABEL_FONT_SCALE } from './pinLabel';
 import { getCircleStyle, PIN_RADII, useStyles } from './style';
+import type { PlacedPin } from './usePinLayout';
 
 const PIN_ICONS: Record<MapPinRole, IconName | null> = {
     trailhead: 'hiking',
@@ -52,36 +51,14 @@ function PinLabel({ pin, rect: { x, y, width, height } }: { pin: MapPin; rect: R
     );
 }
 
-interface PinLayerProps {
-    pins: MapPin[];
-    camera: MapCamera;
-    /** The projected route, which labels avoid. */
-    lines: Point[][];
-    labelBounds: Rect;
-}
-
-export function PinLayer({ pins, camera, lines, labelBounds }: PinLayerProps) {
-    const { fontScale } = useWindowDimensions();
-    const sizedPins = useMemo(
-        () => pins.map((pin) => ({ pin, size: estimateLabelSize(pin, fontScale) })),
-        [pins, fontScale],
-    );
-    const requests = sizedPins.map(({ pin, size }) => ({
-        pin,
-        size,
-        anchor: projectToScreen(pin, camera),
-        pinRadius: PIN_RADII[pin.role],
-        isEssential: pin.role !== 'checkpoint',
-    }));
-    const labelRects = placeLabels(requests, lines, labelBounds);
-
+export function PinLayer({ placedPins }: { placedPins: PlacedPin[] }) {
     return (
         <>
-            {requests.map(({ pin }, index) => {
-                const rect = labelRects[index];
-                return rect && <PinLabel key={index} pin={pin} rect={rect} />;
-            })}
-            {requests.map(({ pin, anchor }, index) => (
+            {placedPins.map(
+                ({ pin, label }, index) =>
+                    label && <PinLabel key={index} pin={pin} rect={label.rect} />,
+            )}
+            {placedPins.map(({ pin, anchor }, index) => (
                 <Pin key={index} pin={pin} point={anchor} />
             ))}
         </>

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { Position } from '../../services/location.service';
 import { getCircleStyle, useStyles } from './style';
 
-const DOT_RADIUS = 9;
-const MIN_ACCURACY_RADIUS = 18;
+const DOT_RADIUS = 10;
+const MIN_ACCURACY_RADIUS = 22;
 /** A larger circle covers the whole screen anyway. */
 const MAX_ACCURACY_RADIUS = 1000;
 

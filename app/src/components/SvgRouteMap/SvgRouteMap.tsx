@@ -15,7 +15,7 @@ import { CursorDot, PositionDot } from './PositionDot';
 import { createMapGesture } from './createMapGesture';
 
 /** Room for the end pins and a label beside the fitted route. */
-const FIT_MARGIN = { x: 48, y: 32 };
+const FIT_MARGIN = { x: 36, y: 44 };
 
 function findPinAt(point: Point, pins: MapPin[], camera: MapCamera): MapPin | null {
     const distances = pins.map((pin) => {
@@ -30,9 +30,9 @@ function findPinAt(point: Point, pins: MapPin[], camera: MapCamera): MapPin | nu
 function getUncoveredRect({ width, height }: Size, padding: RouteMapProps['padding']): Rect {
     return {
         x: spacing.sm,
-        y: padding.top,
+        y: padding.top + spacing.sm,
         width: width - 2 * spacing.sm,
-        height: height - padding.top - padding.bottom - CONTROL_STRIP_HEIGHT,
+        height: height - padding.top - padding.bottom - CONTROL_STRIP_HEIGHT - 2 * spacing.sm,
     };
 }
 

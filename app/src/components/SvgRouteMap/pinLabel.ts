@@ -6,13 +6,13 @@ export const MAX_LABEL_FONT_SCALE = 1.3;
 const MAX_LABEL_WIDTH = 200;
 const LARGE_PADDING = { x: 10, y: 6 };
 const SMALL_PADDING = { x: 6, y: 2 };
-/** Upper bounds of DM Sans Bold glyph widths, in em; the first matching class applies. */
+/** Approximate DM Sans Bold glyph widths, in em; the first matching class applies. */
 const GLYPH_WIDTHS_EM: [characters: RegExp, widthEm: number][] = [
-    [/[ ilIj.,·'’]/, 0.28],
-    [/[1frt()-]/, 0.42],
+    [/[ ilIj.,·'’]/, 0.26],
+    [/[1frt()-]/, 0.39],
     [/[mwMW]/, 0.92],
-    [/[a-z]/, 0.6],
-    [/[A-Z0-9]/, 0.68],
+    [/[a-z]/, 0.58],
+    [/[A-Z0-9]/, 0.65],
 ];
 
 export function getLabelText({ role, name, elevationM }: MapPin): string {

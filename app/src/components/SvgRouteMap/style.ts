@@ -5,7 +5,7 @@ import { createStyleHook, radii, RAISED_SHADOW, spacing, TOUCH_TARGET } from '..
 export const MAX_SCALE_BAR_WIDTH = 120;
 export const PIN_RADII: Record<MapPinRole, number> = {
     trailhead: 19,
-    checkpoint: 7,
+    checkpoint: 6.5,
     end: 17,
     summit: 19,
 };
@@ -36,7 +36,12 @@ export const useStyles = createStyleHook((colors) => ({
     end: { zIndex: 1, backgroundColor: colors.routeCasing, boxShadow: PIN_SHADOW },
     summit: { zIndex: 1, backgroundColor: colors.accent, boxShadow: PIN_SHADOW },
     position: { backgroundColor: colors.routeCasing, boxShadow: PIN_SHADOW },
-    accuracy: { backgroundColor: colors.routeCasing, opacity: 0.2 },
+    accuracy: {
+        borderWidth: 1.5,
+        borderColor: colors.routeCasing,
+        backgroundColor: colors.routeLine,
+        opacity: 0.3,
+    },
     cursor: { backgroundColor: colors.amber, boxShadow: PIN_SHADOW },
     label: {
         position: 'absolute',
@@ -46,7 +51,7 @@ export const useStyles = createStyleHook((colors) => ({
         borderRadius: radii.pill,
         backgroundColor: colors.mapLabel,
     },
-    largeLabel: { backgroundColor: colors.surface, boxShadow: PIN_SHADOW },
+    largeLabel: { boxShadow: PIN_SHADOW },
     selectionRing: { borderWidth: 3, borderColor: colors.amber },
     callout: {
         alignSelf: 'flex-start',

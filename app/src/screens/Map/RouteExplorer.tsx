@@ -1,11 +1,10 @@
 import { createRouteLocator } from '@puncak/core';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../components/IconButton/BackButton';
 import { SosButton } from '../../components/IconButton/SosButton';
 import type { RouteMapHandle } from '../../components/RouteMap/types';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLocation } from '../../hooks/useLocation';
 import { spacing } from '../../theme';
 import { AdaptiveMap } from './AdaptiveMap';
@@ -14,9 +13,6 @@ import { RoutePanel } from './Panel/RoutePanel';
 import { RoutePicker } from './Picker/RoutePicker';
 import { HEADER_HEIGHT, useStyles } from './style';
 import { useShownRoute } from './useShownRoute';
-
-/** The share of the screen's height that the expanded panel adds for the checkpoint list. */
-const LIST_HEIGHT_RATIO = 0.27;
 
 interface RouteExplorerProps {
     preferredRouteId: string | undefined;
@@ -32,21 +28,17 @@ export function RouteExplorer({
 }: RouteExplorerProps) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const frame = useSafeAreaFrame();
     const mapRef = useRef<RouteMapHandle>(null);
     const [route, showRoute] = useShownRoute(preferredRouteId);
     const location = useLocation();
-    const [summarySize, handleSummaryLayout] = useLayoutSize();
-    const [isExpanded, setIsExpanded] = useState(false);
+    const [panelHeight, setPanelHeight] = useState(0);
     const [selection, setSelection] = useState<{ routeId: string; distanceKm: number } | null>(
         null,
     );
 
     const locatePoint = useMemo(() => createRouteLocator(route), [route]);
     const cursor = selection?.routeId === route.id ? locatePoint(selection.distanceKm) : null;
-    const listHeight = Math.round(frame.height * LIST_HEIGHT_RATIO);
     const headerTop = insets.top + spacing.md;
-    const panelHeight = (summarySize?.height ?? 0) + (isExpanded ? listHeight : 0) + bottomInset;
 
     return (
         <View style={styles.screen}>
@@ -73,11 +65,8 @@ export function RouteExplorer({
                     route={route}
                     cursor={cursor}
                     onCursorChange={(distanceKm) => setSelection({ routeId: route.id, distanceKm })}
-                    isExpanded={isExpanded}
-                    onExpandedChange={setIsExpanded}
-                    listHeight={listHeight}
                     bottomInset={bottomInset}
-                    onSummaryLayout={handleSummaryLayout}
+                    onHeightChange={setPanelHeight}
                 />
             </View>
         </View>

@@ -6,7 +6,7 @@ import {
     getCheckpointMinutes,
     roundToFiveMinutes,
 } from '@puncak/core';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon/Icon';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { Text } from '../../../components/Text/Text';
@@ -24,11 +24,7 @@ function CheckpointRow({ checkpoint, minutes, isSelected, onPress }: CheckpointR
     const styles = useStyles();
 
     return (
-        <TouchableRow
-            aria-selected={isSelected}
-            onPress={onPress}
-            style={[styles.row, isSelected && styles.selectedRow]}
-        >
+        <TouchableRow onPress={onPress} style={[styles.row, isSelected && styles.selectedRow]}>
             <Text weight="bold" style={styles.time}>
                 {formatDuration(roundToFiveMinutes(minutes))}
             </Text>
@@ -60,7 +56,7 @@ export function CheckpointList({ route, selectedKm, onSelect }: CheckpointListPr
     const checkpointMinutes = getCheckpointMinutes(route, estimatePlanningMinutes(route));
 
     return (
-        <ScrollView contentContainerStyle={styles.listContent}>
+        <View style={styles.list}>
             <View style={styles.listSection}>
                 <SectionHeader
                     title="Checkpoints"
@@ -86,6 +82,6 @@ export function CheckpointList({ route, selectedKm, onSelect }: CheckpointListPr
                     Water sources can run dry. Ask at the basecamp before you start.
                 </Text>
             </View>
-        </ScrollView>
+        </View>
     );
 }

@@ -39,7 +39,8 @@ function RouteRow({ route, height, isSelected, onPress }: RouteRowProps) {
 
     return (
         <TouchableRow
-            aria-selected={isSelected}
+            role="radio"
+            aria-checked={isSelected}
             onPress={onPress}
             style={[styles.row, { height }, isSelected && styles.selectedRow]}
         >

@@ -28,7 +28,7 @@ export const useStyles = createStyleHook((colors) => ({
     menu: {
         flexShrink: 1,
         width: '100%',
-        maxWidth: 320,
+        maxWidth: 340,
         marginBottom: spacing.xxl,
         padding: 6,
         borderWidth: 1,
