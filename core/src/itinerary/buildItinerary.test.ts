@@ -1,7 +1,11 @@
 import { MINUTE_MS } from '../time';
 import { buildItinerary, getReturnDate } from './buildItinerary';
-import { buildImportedInput, buildInput, formatTime } from './test/itineraryBuilders';
-import { listNightNames } from './test/itineraryBuilders';
+import {
+    buildImportedInput,
+    buildInput,
+    formatTime,
+    listNightNames,
+} from './test/itineraryBuilders';
 import { estimateDescentMinutes } from './waypoints';
 
 describe('Prau for sunrise', () => {

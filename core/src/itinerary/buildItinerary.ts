@@ -3,8 +3,14 @@ import type { CalendarDate } from '../time';
 import { getElement } from './getElement';
 import { getPermittedNightCount, listOvernightOptions } from './overnightSites';
 import { proposeNights } from './proposeNights';
-import { getDefaultStart, getNextStart, getSunriseStart, getTurnaround } from './startTimes';
-import { isSunriseArrivalDefault, TOP_STOP_MINUTES } from './startTimes';
+import {
+    getDefaultStart,
+    getNextStart,
+    getSunriseStart,
+    getTurnaround,
+    isSunriseArrivalDefault,
+    TOP_STOP_MINUTES,
+} from './startTimes';
 import type { DayContext } from './startTimes';
 import { countDarkMinutes, getDaylight, getMountainDate } from './sunTimes';
 import { resetScheduleForRoute } from './tripSchedule';

@@ -1,7 +1,13 @@
 import { getTimes } from 'suncalc';
 import type { Coordinate, Mountain } from '../content';
-import { addDays, getStartOfDay, getUtcOffsetMinutes } from '../time';
-import { HOUR_MS, MINUTE_MS, toCalendarDate } from '../time';
+import {
+    addDays,
+    getStartOfDay,
+    getUtcOffsetMinutes,
+    HOUR_MS,
+    MINUTE_MS,
+    toCalendarDate,
+} from '../time';
 import type { CalendarDate } from '../time';
 import type { Daylight } from './types';
 

@@ -1,5 +1,26 @@
 import type { Route, Trip } from '@puncak/core';
+import { formatCount } from '@puncak/core';
+import { useNavigation } from '@react-navigation/native';
+import { WarningRow } from '../../components/WarningRow/WarningRow';
+import { useTripBriefing } from '../../hooks/useTripBriefing';
 
-export function WarningSummary(_props: { trip: Trip; route: Route }) {
-    return null;
+/** The most severe warning, and how many follow it on Trip Detail. */
+export function WarningSummary({ trip, route }: { trip: Trip; route: Route }) {
+    const navigation = useNavigation();
+    const [firstWarning, ...otherWarnings] = useTripBriefing(trip, route).warnings;
+    if (!firstWarning) {
+        return null;
+    }
+
+    return (
+        <WarningRow
+            warning={firstWarning}
+            detail={
+                otherWarnings.length > 0
+                    ? `And ${formatCount(otherWarnings.length, 'more thing')} to check`
+                    : firstWarning.detail
+            }
+            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+        />
+    );
 }

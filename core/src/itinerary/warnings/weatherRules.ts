@@ -1,6 +1,11 @@
 import { formatClockTime, formatDate, toCalendarDate } from '../../time';
-import { formatTemperature, formatWindSpeed, isHeavyRain, isThunderstorm } from '../../weather';
-import { summarizeForecast } from '../../weather';
+import {
+    formatTemperature,
+    formatWindSpeed,
+    isHeavyRain,
+    isThunderstorm,
+    summarizeForecast,
+} from '../../weather';
 import type { HourlyForecast } from '../../weather';
 import type { WarningContext, WarningRule, WarningTarget } from './types';
 

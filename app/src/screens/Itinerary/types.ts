@@ -1,0 +1,6 @@
+import type { Itinerary, TripSchedule } from '@puncak/core';
+
+export interface ScheduleEditorProps {
+    itinerary: Itinerary;
+    onChange: (schedule: TripSchedule) => void;
+}
