@@ -66,9 +66,9 @@ describe('buildEmergencyMessage', () => {
         ]);
     });
 
-    it('adds the planned route when the fix is on another route', () => {
+    it('adds the route last viewed when the fix is on another route', () => {
         const message = buildMessage({ nearest: NEAREST, plannedRoute: getRoute('prau-dieng') });
 
-        expect(message).toContain('Planned route: Prau, Via Dieng');
+        expect(message).toContain('Last route viewed: Prau, Via Dieng');
     });
 });

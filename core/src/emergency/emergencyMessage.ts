@@ -5,7 +5,7 @@ import { formatCoordinate, formatMeters } from '../text';
 import { formatClockTime, formatDate, getUtcOffsetMinutes, toCalendarDate } from '../time';
 import type { CalendarDate } from '../time';
 import { SEARCH_AND_RESCUE_NUMBER } from './rescueNumbers';
-import { describeCheckpointDistance, formatRouteTitle } from './whereabouts';
+import { describeCheckpointDistance, formatPlannedRoute, formatRouteTitle } from './whereabouts';
 import type { PositionFix } from './whereabouts';
 
 export interface EmergencyDetails {
@@ -46,8 +46,7 @@ function buildPlanLines({ nearest, plannedRoute, departureDate }: EmergencyDetai
     if (!plannedRoute || plannedRoute.id === nearest?.route.id) {
         return [];
     }
-    const departure = departureDate ? `, from ${formatDate(departureDate, 'short')}` : '';
-    return [`Planned route: ${formatRouteTitle(plannedRoute)}${departure}`];
+    return [formatPlannedRoute(plannedRoute, departureDate)];
 }
 
 /** The wording avoids "°" and "±", which are outside GSM-7 and would double the SMS part count. */
