@@ -66,9 +66,13 @@ describe('buildEmergencyMessage', () => {
         ]);
     });
 
-    it('adds the route last viewed when the fix is on another route', () => {
+    it('gives the route last viewed when there is no trip and no checkpoint', () => {
+        expect(buildMessage({ plannedRoute: ROUTE })).toContain('Last route viewed: Rinjani');
+    });
+
+    it('omits the route last viewed when the fix is near a checkpoint', () => {
         const message = buildMessage({ nearest: NEAREST, plannedRoute: getRoute('prau-dieng') });
 
-        expect(message).toContain('Last route viewed: Prau, Via Dieng');
+        expect(message).not.toContain('Prau');
     });
 });

@@ -5,7 +5,7 @@ import { formatCoordinate, formatMeters } from '../text';
 import { formatClockTime, formatDate, getUtcOffsetMinutes, toCalendarDate } from '../time';
 import type { CalendarDate } from '../time';
 import { SEARCH_AND_RESCUE_NUMBER } from './rescueNumbers';
-import { describeCheckpointDistance, formatPlannedRoute, formatRouteTitle } from './whereabouts';
+import { describeCheckpointDistance, formatRouteTitle } from './whereabouts';
 import type { PositionFix } from './whereabouts';
 
 export interface EmergencyDetails {
@@ -42,11 +42,20 @@ function buildPositionLines({ fix, nearest, plannedRoute }: EmergencyDetails): s
     return lines;
 }
 
-function buildPlanLines({ nearest, plannedRoute, departureDate }: EmergencyDetails): string[] {
-    if (!plannedRoute || plannedRoute.id === nearest?.route.id) {
-        return [];
+/** A route without a trip was only viewed on the map, so a known checkpoint supersedes it. */
+export function describePlan({
+    nearest,
+    plannedRoute,
+    departureDate,
+}: EmergencyDetails): string | null {
+    if (!plannedRoute) {
+        return null;
     }
-    return [formatPlannedRoute(plannedRoute, departureDate)];
+    const title = formatRouteTitle(plannedRoute);
+    if (departureDate) {
+        return `Planned route: ${title}, from ${formatDate(departureDate, 'short')}`;
+    }
+    return nearest ? null : `Last route viewed: ${title}`;
 }
 
 /** The wording avoids "°" and "±", which are outside GSM-7 and would double the SMS part count. */
@@ -54,6 +63,8 @@ export function buildEmergencyMessage(details: EmergencyDetails): string {
     return [
         `SOS. I need help on a hike. Call search and rescue (Basarnas) on ${SEARCH_AND_RESCUE_NUMBER}.`,
         ...buildPositionLines(details),
-        ...buildPlanLines(details),
-    ].join('\n');
+        describePlan(details),
+    ]
+        .filter((line) => line !== null)
+        .join('\n');
 }

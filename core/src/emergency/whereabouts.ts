@@ -3,8 +3,7 @@ import type { Coordinate, Route } from '../content';
 import { findNearestCheckpoint, formatDistance } from '../route';
 import type { NearestCheckpoint } from '../route';
 import { formatCount } from '../text';
-import { DAY_MS, formatDate, HOUR_MS, MINUTE_MS } from '../time';
-import type { CalendarDate } from '../time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 
 /** Beyond this distance a checkpoint does not help rescuers find a hiker who is off the route. */
 const MAX_OFF_ROUTE_DISTANCE_M = 3000;
@@ -48,14 +47,6 @@ export function describeCheckpointDistance(nearest: NearestCheckpoint): string {
 /** "Merbabu, Via Suwanting" */
 export function formatRouteTitle(route: Route): string {
     return `${getMountain(route.mountainId).name}, ${route.name}`;
-}
-
-/** Without `departureDate` there is no trip, only a route that the hiker was looking at. */
-export function formatPlannedRoute(route: Route, departureDate: CalendarDate | null): string {
-    const title = formatRouteTitle(route);
-    return departureDate
-        ? `Planned route: ${title}, from ${formatDate(departureDate, 'short')}`
-        : `Last route viewed: ${title}`;
 }
 
 export function isFixOutdated(fix: PositionFix, now: number): boolean {

@@ -1,4 +1,4 @@
-import { buildEmergencyMessage, findReferenceCheckpoint, formatPlannedRoute } from '@puncak/core';
+import { buildEmergencyMessage, findReferenceCheckpoint, describePlan } from '@puncak/core';
 import { useMemo } from 'react';
 import { Card } from '../../components/Card/Card';
 import { IconLabel } from '../../components/IconLabel/IconLabel';
@@ -14,25 +14,24 @@ export function PositionCard({ plan }: { plan: Plan }) {
     const location = useLocation();
     const routes = useAppSelector(selectRoutes);
     const { position: fix } = location;
-    const { plannedRoute, departureDate } = plan;
+    const { plannedRoute } = plan;
     const nearest = useMemo(
         // Routes share checkpoints, and the first route wins a tie.
         () =>
             fix && findReferenceCheckpoint(plannedRoute ? [plannedRoute, ...routes] : routes, fix),
         [fix, plannedRoute, routes],
     );
+    const details = { ...plan, fix, nearest };
+    const planDescription = describePlan(details);
 
     return (
         <Card>
             <PositionReadout fix={fix} nearest={nearest} />
             <LocationNotice location={location} />
-            {plannedRoute && (
-                <IconLabel
-                    icon="map-marker-path"
-                    label={formatPlannedRoute(plannedRoute, departureDate)}
-                />
+            {planDescription !== null && (
+                <IconLabel icon="map-marker-path" label={planDescription} />
             )}
-            <MessageActions message={buildEmergencyMessage({ ...plan, fix, nearest })} />
+            <MessageActions message={buildEmergencyMessage(details)} />
         </Card>
     );
 }
