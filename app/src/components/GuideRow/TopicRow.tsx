@@ -25,9 +25,9 @@ const ICONS_BY_TOPIC_ID: Record<string, IconName> = {
 
 const TONES_BY_CATEGORY: Record<string, Tone> = { Health: 'danger', Safety: 'warning' };
 
-/** "Stay on the trail in fog · 5 min" */
+/** "Stay on the trail in fog · 5 min", with a no-break space before the unit. */
 export function formatTopicSubtitle(topic: Topic): string {
-    return `${topic.summary} · ${estimateReadingMinutes(topic)} min`;
+    return `${topic.summary} · ${estimateReadingMinutes(topic)}\u00A0min`;
 }
 
 export function TopicRow({ topic }: { topic: Topic }) {

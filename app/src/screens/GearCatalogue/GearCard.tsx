@@ -16,7 +16,7 @@ export function GearCard({ item }: { item: GearItem }) {
                 <GearImage item={item} style={styles.image} />
                 <View style={styles.info}>
                     <Text variant="label">{item.name}</Text>
-                    <Text variant="secondary" color="textSecondary">
+                    <Text variant="caption" weight="regular" color="textSecondary">
                         {`${item.essential ? 'Essential' : 'Optional'} · ${item.weightRange}`}
                     </Text>
                 </View>

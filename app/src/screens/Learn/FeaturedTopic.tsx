@@ -18,7 +18,7 @@ export function FeaturedTopic({ topic }: { topic: Topic }) {
             <Card isFlush style={styles.featuredCard}>
                 <ContentImage imageUrl={topic.imageUrl} style={styles.featuredImage} />
                 <View style={styles.featuredInfo}>
-                    <View style={styles.featuredLabels}>
+                    <View style={styles.wrappingRow}>
                         <View style={styles.featuredText}>
                             <Text variant="section">{topic.title}</Text>
                             <Text variant="secondary" color="textSecondary">

@@ -13,9 +13,9 @@ import { styles } from './style';
 const GRADIENT_COLORS = [lightColors.primary, lightColors.action] as const;
 
 const ILLUSTRATIONS = [
-    { itemId: 'hiking-boots', size: 76 },
-    { itemId: 'backpack', size: 96 },
-    { itemId: 'rain-jacket', size: 80 },
+    { itemId: 'hiking-boots', size: 68 },
+    { itemId: 'backpack', size: 92 },
+    { itemId: 'rain-jacket', size: 74 },
 ];
 
 export function GearBanner() {
@@ -29,22 +29,24 @@ export function GearBanner() {
                 end={{ x: 1, y: 1 }}
                 style={styles.banner}
             >
-                <View style={styles.bannerText}>
-                    <Text variant="section" color="onPrimary">
-                        Gear
-                    </Text>
-                    <Text variant="secondary" color="onPrimary">
-                        {`Choose and care for ${gearItems.length} items`}
-                    </Text>
-                </View>
-                <View style={styles.illustrations}>
-                    {ILLUSTRATIONS.map(({ itemId, size }) => (
-                        <ContentImage
-                            key={itemId}
-                            imageUrl={getGearItem(itemId).imageUrl}
-                            style={[styles.illustration, { width: size, height: size }]}
-                        />
-                    ))}
+                <View style={styles.wrappingRow}>
+                    <View style={styles.bannerText}>
+                        <Text variant="section" color="onPrimary">
+                            Gear
+                        </Text>
+                        <Text variant="secondary" color="onPrimary">
+                            {`Choose and care\nfor ${gearItems.length} items`}
+                        </Text>
+                    </View>
+                    <View style={styles.illustrations}>
+                        {ILLUSTRATIONS.map(({ itemId, size }) => (
+                            <ContentImage
+                                key={itemId}
+                                imageUrl={getGearItem(itemId).imageUrl}
+                                style={[styles.illustration, { width: size, height: size }]}
+                            />
+                        ))}
+                    </View>
                 </View>
                 <Icon name="chevron-right" size={22} color="onPrimary" />
             </LinearGradient>

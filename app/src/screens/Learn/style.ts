@@ -12,7 +12,8 @@ export const styles = StyleSheet.create({
         paddingRight: spacing.md,
         paddingVertical: spacing.md,
     },
-    featuredLabels: {
+    // Its second child moves below the first at large text sizes.
+    wrappingRow: {
         flex: 1,
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -30,7 +31,7 @@ export const styles = StyleSheet.create({
         paddingRight: spacing.md,
         borderRadius: radii.imageCard,
     },
-    bannerText: { flex: 1, paddingVertical: spacing.md },
+    bannerText: { flexShrink: 1, paddingVertical: spacing.md },
     illustrations: { flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: spacing.sm },
     // The images have transparent margins, which overlap so that the items stand together.
     illustration: { marginHorizontal: -spacing.lg },
