@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { getVisibleText, openPreview, pressButton, pressTab } from '../support/preview';
+import { getButton, getVisibleText, openPreview, pressButton, pressTab } from '../support/preview';
 import { captureState } from './captureState';
 
 test.beforeEach(async ({ page }) => {
@@ -11,7 +11,7 @@ test('learn', async ({ page }) => {
     const searchField = page.getByRole('textbox', { name: 'Search topics and gear' });
 
     await captureState(page, 'learn');
-    await captureState(page, 'learn-gear-banner', getVisibleText(page, 'Gear'));
+    await captureState(page, 'learn-gear-banner', getButton(page, /^Gear/));
     await captureState(page, 'learn-topics', getVisibleText(page, 'Getting lost'));
     await searchField.fill('water');
     await captureState(page, 'learn-search');

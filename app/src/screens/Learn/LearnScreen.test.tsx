@@ -34,7 +34,7 @@ describe('search', () => {
     });
 
     it('hides topics that do not match', async () => {
-        await typeText(SEARCH_LABEL, 'water');
+        await typeText(SEARCH_LABEL, 'gaiters');
 
         expect(screen.queryByText('Navigation')).not.toBeOnTheScreen();
     });
