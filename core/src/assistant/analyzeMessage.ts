@@ -8,7 +8,7 @@ import {
     type PhraseGroup,
     type PhraseMatch,
 } from './matching/phrases';
-import { tokenize, type Language } from './matching/tokenize';
+import { tokenize, type Language, type Token } from './matching/tokenize';
 import {
     exceptionPhrases,
     listCueGroups,
@@ -23,7 +23,7 @@ export interface MessageAnalysis {
     signs: PhraseMatch<Sign>[];
     cues: PhraseMatch<Cue>[];
     subjects: PhraseMatch<Subject>[];
-    mentionsHiking: boolean;
+    tokens: Token[];
 }
 
 function createLanguage(groups: PhraseGroup<unknown>[]): Language {
@@ -72,6 +72,6 @@ export function analyzeMessage(text: string): MessageAnalysis {
         signs: findPhrases(signIndex, tokens).filter(isLiteral),
         cues: findPhrases(cueIndex, tokens).filter(isLiteral),
         subjects: findPhrases(subjectIndex, tokens),
-        mentionsHiking: tokens.some(({ terms }) => terms.includes('$hike')),
+        tokens,
     };
 }

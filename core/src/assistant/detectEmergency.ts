@@ -2,10 +2,10 @@ import { analyzeMessage, type MessageAnalysis } from './analyzeMessage';
 import { isOverlapping, type PhraseMatch } from './matching/phrases';
 import type { Cue, Severity, Sign } from './vocabulary';
 
-const SEVERITY_POINTS: Record<Severity, number> = { critical: 7, serious: 5, mild: 1 };
+const SEVERITY_POINTS: Record<Severity, number> = { critical: 10, serious: 6, mild: 3 };
 const POINTS_PER_FURTHER_SIGN = 2;
-const MAX_FURTHER_SIGN_COUNT = 2;
-const EMERGENCY_POINTS = 6;
+const MAX_FURTHER_SIGN_COUNT = 3;
+const EMERGENCY_POINTS = 7;
 
 /** Unpunctuated messages run on: "which tent is best also my friend is unconscious". */
 function hasPersonBetween(
@@ -25,26 +25,30 @@ function isInScope(
     cues: PhraseMatch<Cue>[],
 ): boolean {
     const isSameSentence = cue.sentenceIndex === sign.sentenceIndex;
-    const isSignAfterCue = isSameSentence && cue.endIndex <= sign.startIndex;
     switch (cue.meaning.scope) {
         case 'message':
             return true;
         case 'sentence':
             return isSameSentence;
         case 'following':
-            return isSignAfterCue;
+            return isSameSentence && cue.endIndex < sign.endIndex;
         case 'question':
-            return isSignAfterCue && !hasPersonBetween(cue, sign, cues);
+            return (
+                isSameSentence &&
+                cue.endIndex <= sign.startIndex &&
+                !hasPersonBetween(cue, sign, cues)
+            );
         case 'next':
             return cue.endIndex === sign.startIndex;
     }
 }
 
-/** Keeps the most severe of overlapping signs, so that the same words count once. */
+/** Keeps the most severe of overlapping signs, then the first, so that the same words count once. */
 function removeOverlaps(signs: PhraseMatch<Sign>[]): PhraseMatch<Sign>[] {
     const signsBySeverity = [...signs].sort(
         (left, right) =>
-            SEVERITY_POINTS[right.meaning.severity] - SEVERITY_POINTS[left.meaning.severity],
+            SEVERITY_POINTS[right.meaning.severity] - SEVERITY_POINTS[left.meaning.severity] ||
+            left.startIndex - right.startIndex,
     );
     const distinctSigns: PhraseMatch<Sign>[] = [];
     for (const sign of signsBySeverity) {
@@ -55,7 +59,14 @@ function removeOverlaps(signs: PhraseMatch<Sign>[]): PhraseMatch<Sign>[] {
     return distinctSigns;
 }
 
-function scoreSign(sign: PhraseMatch<Sign>, cues: PhraseMatch<Cue>[]) {
+interface SignScore {
+    points: number;
+    /** False when the sign is negated, hypothetical or asked about, and so supports no other. */
+    isAsserted: boolean;
+}
+
+/** A cue counts once, however many of its phrases match. */
+function scoreSign(sign: PhraseMatch<Sign>, cues: PhraseMatch<Cue>[]): SignScore {
     const appliedCues = [
         ...new Set(cues.filter((cue) => isInScope(cue, sign, cues)).map(({ meaning }) => meaning)),
     ];
@@ -64,7 +75,7 @@ function scoreSign(sign: PhraseMatch<Sign>, cues: PhraseMatch<Cue>[]) {
             (sum, { weight }) => sum + weight,
             SEVERITY_POINTS[sign.meaning.severity],
         ),
-        isAsserted: appliedCues.every(({ scope, weight }) => scope === 'message' || weight > 0),
+        isAsserted: appliedCues.every(({ scope }) => scope === 'message'),
     };
 }
 

@@ -1,12 +1,15 @@
 import context from '../../content/vocabulary/context.json';
 import signs from '../../content/vocabulary/signs.json';
 import subjects from '../../content/vocabulary/subjects.json';
-import { gearItems, mountains, routes, topics, type ContentLink, type Mountain } from '../content';
+import { gearItems, mountains, routes, topics, type ContentLink } from '../content';
 import type { PhraseGroup } from './matching/phrases';
 import { splitWords } from './splitWords';
 
 const SEVERITIES = ['critical', 'serious', 'mild'] as const;
 export type Severity = (typeof SEVERITIES)[number];
+
+const STRENGTHS = ['name', 'strong', 'weak', 'vague'] as const;
+export type Strength = (typeof STRENGTHS)[number];
 
 /** A symptom or a dangerous situation. */
 export interface Sign {
@@ -26,10 +29,12 @@ export interface Cue {
 /** Wording that points to a topic, a gear item or a mountain. */
 export interface Subject {
     link: ContentLink;
-    strength: 'name' | 'strong' | 'weak';
+    strength: Strength;
 }
 
-type SubjectPhrases = Record<string, { strong: string[]; weak: string[] } | undefined>;
+type SubjectPhrases = Partial<Record<Strength, string[]>>;
+
+const subjectPhrases: Record<ContentLink['type'], Record<string, SubjectPhrases>> = subjects;
 
 export const exceptionPhrases = context.exceptions;
 
@@ -46,50 +51,59 @@ export function listCueGroups(): PhraseGroup<Cue>[] {
     return context.cues.map(({ phrases, ...cue }) => ({ phrases, meaning: cue as Cue }));
 }
 
+/** The single words that point strongly to `link`. */
+export function listSynonyms({ type, id }: ContentLink): string[] {
+    return (subjectPhrases[type][id]?.strong ?? [])
+        .filter((phrase) => !phrase.includes(' '))
+        .flatMap((phrase) => phrase.split('|'))
+        .filter((term) => !term.startsWith('$'));
+}
+
 function toPhrase(text: string): string {
     return splitWords(text).join(' ');
 }
 
 /** "Via Kaliangkrik (Adipuro)" gives "kaliangkrik" and "adipuro". */
-function listRoutePlaces(mountain: Mountain): string[] {
+function listRoutePlaces(mountainId: string): string[] {
     return routes
-        .filter(({ mountainId }) => mountainId === mountain.id)
+        .filter((route) => route.mountainId === mountainId)
         .flatMap(({ name }) => name.replace('Via ', '').split(/ to |\(/));
 }
 
-/** `keys` select the entries of subjects.json that apply to `link`. */
 function createSubjectGroups(
     link: ContentLink,
-    { name, tags, keys }: { name: string; tags: string[]; keys: string[] },
+    sources: (SubjectPhrases | undefined)[],
 ): PhraseGroup<Subject>[] {
-    const phrasesByKey: SubjectPhrases = subjects[link.type];
-    const listPhrases = (strength: 'strong' | 'weak') =>
-        keys.flatMap((key) => phrasesByKey[key]?.[strength] ?? []);
-    return [
-        { phrases: [toPhrase(name)], meaning: { link, strength: 'name' } },
-        { phrases: listPhrases('strong'), meaning: { link, strength: 'strong' } },
-        {
-            phrases: [...listPhrases('weak'), ...tags.map(toPhrase)],
-            meaning: { link, strength: 'weak' },
-        },
-    ];
+    return STRENGTHS.map((strength) => ({
+        phrases: sources.flatMap((source) => source?.[strength] ?? []),
+        meaning: { link, strength },
+    }));
 }
 
+/** Joins the phrases of subjects.json with the names and tags of the bundled content. */
 export function listSubjectGroups(): PhraseGroup<Subject>[] {
     return [
         ...topics.flatMap(({ id, title, tags }) =>
-            createSubjectGroups({ type: 'topic', id }, { name: title, tags, keys: [id] }),
+            createSubjectGroups({ type: 'topic', id }, [
+                { name: [toPhrase(title)], vague: tags.map(toPhrase) },
+                subjectPhrases.topic[id],
+            ]),
         ),
         ...gearItems.flatMap(({ id, name }) =>
-            createSubjectGroups({ type: 'gear', id }, { name, tags: [], keys: [id] }),
+            createSubjectGroups({ type: 'gear', id }, [
+                { name: [toPhrase(name)] },
+                subjectPhrases.gear[id],
+            ]),
         ),
-        ...mountains.flatMap((mountain) => {
-            const { id, name, province, difficulty } = mountain;
-            const tags = [province, ...listRoutePlaces(mountain)];
-            return createSubjectGroups(
-                { type: 'mountain', id },
-                { name, tags, keys: [id, province, difficulty] },
-            );
-        }),
+        ...mountains.flatMap(({ id, name, province, difficulty }) =>
+            createSubjectGroups({ type: 'mountain', id }, [
+                {
+                    name: [toPhrase(name)],
+                    weak: listRoutePlaces(id).map(toPhrase),
+                    vague: [toPhrase(province)],
+                },
+                ...[id, province, difficulty].map((key) => subjectPhrases.mountain[key]),
+            ]),
+        ),
     ];
 }

@@ -15,12 +15,13 @@ const SUFFIX_RULES: [suffix: string, replacement: string][] = [
 const MIN_STEM_LENGTH = 3;
 const MIN_TYPO_LENGTH = 4;
 /** Replacing or deleting a letter of a shorter word usually gives another real word. */
-const MIN_ANY_EDIT_LENGTH = 6;
-const MIN_TWO_EDIT_LENGTH = 10;
+const MIN_ANY_EDIT_LENGTH = 7;
+const MIN_TWO_EDIT_LENGTH = 11;
 
 export interface Lexicon {
     words: Set<string>;
-    wordsByInitial: Map<string, string[]>;
+    /** Spelling correction compares only words of the same initial and a similar length. */
+    wordsByShape: Map<string, string[]>;
 }
 
 export function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
@@ -32,17 +33,21 @@ export function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, it
     }
 }
 
+function getShapeKey(word: string, length: number): string {
+    return word.charAt(0) + length;
+}
+
 export function createLexicon(words: Set<string>): Lexicon {
-    const wordsByInitial = new Map<string, string[]>();
-    words.forEach((word) => appendToGroup(wordsByInitial, word.charAt(0), word));
-    return { words, wordsByInitial };
+    const wordsByShape = new Map<string, string[]>();
+    words.forEach((word) => appendToGroup(wordsByShape, getShapeKey(word, word.length), word));
+    return { words, wordsByShape };
 }
 
 function collapseRepeatedLetters(word: string): string {
     return word.replace(/(.)\1+/g, '$1');
 }
 
-function listBaseForms(word: string): string[] {
+export function listBaseForms(word: string): string[] {
     const forms = [word];
     for (const [suffix, replacement] of SUFFIX_RULES) {
         if (word.endsWith(suffix) && word.length - suffix.length >= MIN_STEM_LENGTH) {
@@ -60,27 +65,28 @@ function sortLetters(word: string): string {
 }
 
 function isTypoOf(typed: string, word: string): boolean {
-    if (!isWithinEditDistance(typed, word, typed.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1)) {
+    // One edit leaves the second or the last letter intact, which is much cheaper to compare.
+    const isCandidate = typed[1] === word[1] || typed[typed.length - 1] === word[word.length - 1];
+    const maxEdits = typed.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
+    if (!isCandidate || !isWithinEditDistance(typed, word, maxEdits)) {
         return false;
     }
+    const lacksLetter = typed.length < word.length;
     return (
         typed.length >= MIN_ANY_EDIT_LENGTH ||
-        typed.length < word.length ||
+        lacksLetter ||
         sortLetters(typed) === sortLetters(word)
     );
 }
 
-function findCorrections({ wordsByInitial }: Lexicon, typed: string): string[] {
+function findCorrections({ wordsByShape }: Lexicon, typed: string): string[] {
     if (typed.length < MIN_TYPO_LENGTH) {
         return [];
     }
-    // One edit leaves the second or the last letter intact, which is much cheaper to compare.
-    const secondLetter = typed[1];
-    const lastLetter = typed[typed.length - 1];
-    return (wordsByInitial.get(typed.charAt(0)) ?? []).filter(
-        (word) =>
-            (word[1] === secondLetter || word[word.length - 1] === lastLetter) &&
+    return [typed.length - 1, typed.length, typed.length + 1].flatMap((length) =>
+        (wordsByShape.get(getShapeKey(typed, length)) ?? []).filter((word) =>
             isTypoOf(typed, word),
+        ),
     );
 }
 
@@ -98,8 +104,11 @@ export function resolveWord(lexicon: Lexicon, typed: string): string[] {
     if (collapsedForms.length > 0) {
         return collapsedForms;
     }
-    return listBaseForms(typed)
-        .slice(0, 2)
-        .flatMap((form) => findCorrections(lexicon, form))
-        .flatMap(findKnownForms);
+    for (const form of listBaseForms(typed)) {
+        const corrections = findCorrections(lexicon, form);
+        if (corrections.length > 0) {
+            return corrections.flatMap(findKnownForms);
+        }
+    }
+    return [];
 }

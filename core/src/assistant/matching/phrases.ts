@@ -1,3 +1,4 @@
+import { createLazyGetter } from '../createLazyGetter';
 import { appendToGroup } from './lexicon';
 import { BOUNDARY, NEGATION_CLASS, type Token } from './tokenize';
 
@@ -8,7 +9,8 @@ const MAX_GAP_WORD_COUNT = 4;
 type Slot = string[];
 
 interface Phrase<Meaning> {
-    slots: Slot[];
+    /** Parses on demand, because a message starts only a few of the phrases. */
+    getSlots: () => Slot[];
     meaning: Meaning;
 }
 
@@ -27,14 +29,21 @@ export interface PhraseMatch<Meaning> {
     endIndex: number;
 }
 
+function parseSlot(source: string): Slot {
+    return source.split('|');
+}
+
 /** Indexes each phrase by the terms of its first slot. docs/search.md gives the syntax. */
 export function indexPhrases<Meaning>(groups: PhraseGroup<Meaning>[]): PhraseIndex<Meaning> {
     const index: PhraseIndex<Meaning> = new Map();
     for (const { phrases, meaning } of groups) {
         for (const source of phrases) {
-            const [firstSlot = [], ...slots] = source.split(' ').map((slot) => slot.split('|'));
-            const phrase = { slots, meaning };
-            firstSlot.forEach((term) => appendToGroup(index, term, phrase));
+            const phrase = {
+                getSlots: createLazyGetter(() => source.split(' ').map(parseSlot)),
+                meaning,
+            };
+            const [firstSlot = ''] = source.split(' ', 1);
+            parseSlot(firstSlot).forEach((term) => appendToGroup(index, term, phrase));
         }
     }
     return index;
@@ -75,8 +84,8 @@ export function findPhrases<Meaning>(
     const matches: PhraseMatch<Meaning>[] = [];
     tokens.forEach(({ terms, sentenceIndex }, startIndex) => {
         for (const term of terms) {
-            index.get(term)?.forEach(({ slots, meaning }) => {
-                const endIndex = matchSlots(slots, 0, tokens, startIndex + 1);
+            index.get(term)?.forEach(({ getSlots, meaning }) => {
+                const endIndex = matchSlots(getSlots(), 1, tokens, startIndex + 1);
                 if (endIndex !== null) {
                     matches.push({ meaning, sentenceIndex, startIndex, endIndex });
                 }
