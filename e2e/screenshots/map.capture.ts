@@ -1,23 +1,28 @@
 import { test } from '@playwright/test';
-import { chooseMapRoute, dragFromCenter, tapPin } from '../support/map';
-import { openPreview, pressButton, pressTab } from '../support/preview';
+import { chooseMapRoute, dragFromCenter, openMap, tapPin } from '../support/map';
+import { pressButton } from '../support/preview';
 import { captureState } from './captureState';
 
-async function openMap(page, scenarios = {}) {
-    await openPreview(page, scenarios);
-    await pressTab(page, 'Map');
+/** The native limit of the text that floats over the map. */
+const MAX_TEXT_SCALE = 1.3;
+
+function captureMap(page, name) {
+    return captureState(page, name, undefined, MAX_TEXT_SCALE);
 }
 
 test('map', async ({ page }) => {
     await openMap(page);
-    await captureState(page, 'map');
+    await captureMap(page, 'map');
 
     await tapPin(page, 'Pos 2 Tengengean');
     await dragFromCenter(page, page.getByRole('slider'), 80, 0);
-    await captureState(page, 'map-selection');
+    await captureMap(page, 'map-selection');
+});
 
+test('map checkpoints', async ({ page }) => {
+    await openMap(page);
     await pressButton(page, 'Show checkpoints');
-    await captureState(page, 'map-checkpoints');
+    await captureMap(page, 'map-checkpoints');
 });
 
 test('map drop-down', async ({ page }) => {
@@ -32,7 +37,7 @@ test('map drop-down', async ({ page }) => {
 test('map offline', async ({ page }) => {
     await openMap(page, { network: 'offline' });
     await chooseMapRoute(page, 'Via Wekas');
-    await captureState(page, 'map-offline');
+    await captureMap(page, 'map-offline');
 });
 
 for (const location of ['granted', 'approximate', 'denied', 'off', 'timeout']) {
@@ -41,6 +46,6 @@ for (const location of ['granted', 'approximate', 'denied', 'off', 'timeout']) {
         await chooseMapRoute(page, 'Via Suwanting');
         await pressButton(page, 'Centre on my position');
         await page.getByRole('alert').waitFor();
-        await captureState(page, `map-location-${location}`);
+        await captureMap(page, `map-location-${location}`);
     });
 }

@@ -1,4 +1,11 @@
-import { pressButton } from './preview';
+import { openPreview, pressButton, pressTab } from './preview';
+
+/** Opens the Map tab and waits until its panel has slid into position. */
+export async function openMap(page, scenarios = {}) {
+    await openPreview(page, scenarios);
+    await pressTab(page, 'Map');
+    await page.getByRole('slider').hover();
+}
 
 export async function chooseMapRoute(page, routeName, mountainName = '') {
     await pressButton(page, /^Choose a route/);

@@ -15,7 +15,7 @@ import { ProfileChart } from './ProfileChart';
 import { ProfileSlider } from './ProfileSlider';
 import { CHART_HEIGHT, PLOT_INSET, useStyles } from './style';
 
-const MAX_AXIS_FONT_SCALE = 1.2;
+const MAX_AXIS_FONT_SCALE = 1.3;
 
 function formatProfilePoint([distanceKm, elevationM]: ProfilePoint): string {
     return `${formatKilometers(distanceKm)} · ${formatMeters(elevationM)}`;
@@ -39,10 +39,11 @@ function ProfileCursor({ x, y }: Point) {
     );
 }
 
-function AxisLabel({ point }: { point: ProfilePoint }) {
+/** A short label leaves room for the cursor's readout. */
+function AxisLabel({ point, isShort }: { point: ProfilePoint; isShort: boolean }) {
     return (
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
-            {formatProfilePoint(point)}
+            {isShort ? formatMeters(point[1]) : formatProfilePoint(point)}
         </Text>
     );
 }
@@ -84,19 +85,19 @@ export function ElevationProfile({ route, cursor, onCursorChange }: ElevationPro
                 {cursorPoint && <ProfileCursor {...toPoint(cursorPoint)} />}
             </Svg>
             <View style={styles.axis}>
-                <AxisLabel point={start} />
+                <AxisLabel point={start} isShort={cursorPoint !== null} />
                 {cursorPoint && (
                     <Text
                         variant="caption"
                         weight="bold"
                         color="warning"
-                        allowFontScaling={false}
+                        maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
                         style={styles.readout}
                     >
                         {formatProfilePoint(cursorPoint)}
                     </Text>
                 )}
-                <AxisLabel point={end} />
+                <AxisLabel point={end} isShort={cursorPoint !== null} />
             </View>
             {onCursorChange && (
                 <ProfileSlider

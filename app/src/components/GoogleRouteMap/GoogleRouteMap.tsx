@@ -3,19 +3,23 @@ import { getRouteBounds } from '@puncak/core';
 import { useTheme } from '@react-navigation/native';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import type { EdgePadding } from 'react-native-maps';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useColors } from '../../theme';
+import { GUTTER, spacing, useColors } from '../../theme';
 import { CONTROL_STRIP_HEIGHT } from '../RouteMap/layout';
 import type { RouteMapProps } from '../RouteMap/types';
 import { getRegionCorners, toLatLng, toRegion } from './conversions';
 import { RouteOverlays } from './RouteOverlays';
 
-/** A default pin extends about 40 points above its coordinate. */
-const FIT_PADDING = { top: 48, right: 40, bottom: CONTROL_STRIP_HEIGHT + 8, left: 40 };
-
-/** A transparent marker still takes taps, so the idle cursor waits away from every pin. */
+/** A transparent marker still takes taps, so the idle cursor is kept away from every pin. */
 const HIDDEN_COORDINATE = { latitude: 0, longitude: 0 };
+
+/** Clears the top pin and the buttons, but always leaves half of `uncoveredHeight` to fit into. */
+function getFitPadding(uncoveredHeight: number): EdgePadding {
+    const vertical = Math.min(CONTROL_STRIP_HEIGHT + spacing.sm, Math.floor(uncoveredHeight / 4));
+    return { top: vertical, bottom: vertical, left: 2 * GUTTER, right: 2 * GUTTER };
+}
 
 function GoogleMap({ ref, route, otherRoutes, position, cursor, padding, onReady }: RouteMapProps) {
     const colors = useColors();
@@ -24,18 +28,17 @@ function GoogleMap({ ref, route, otherRoutes, position, cursor, padding, onReady
     const [isReady, setIsReady] = useState(false);
     const [size, handleLayout] = useLayoutSize();
     const region = useMemo(() => toRegion(getRouteBounds(route)), [route]);
-    const canFit = isReady && size !== null;
+    const uncoveredHeight = (size?.height ?? 0) - padding.top - padding.bottom;
 
     const fitRoute = useCallback(() => {
-        mapRef.current?.fitToCoordinates(getRegionCorners(region), { edgePadding: FIT_PADDING });
-    }, [region]);
-
-    // Android ignores a fit before the map is ready and laid out.
-    useEffect(() => {
-        if (canFit) {
-            fitRoute();
+        // Android ignores a fit before the map is ready and laid out.
+        if (isReady && uncoveredHeight > 0) {
+            const edgePadding = getFitPadding(uncoveredHeight);
+            mapRef.current?.fitToCoordinates(getRegionCorners(region), { edgePadding });
         }
-    }, [canFit, fitRoute, padding.bottom]);
+    }, [isReady, region, uncoveredHeight]);
+
+    useEffect(fitRoute, [fitRoute]);
 
     useImperativeHandle(ref, () => ({
         fitRoute,

@@ -1,5 +1,5 @@
 import type { MapCamera, MapPin, Point, Rect, Size } from '@puncak/core';
-import { fitCamera, getMapPins, getRouteBounds, projectToScreen } from '@puncak/core';
+import { getMapPins, projectToScreen } from '@puncak/core';
 import { useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -7,15 +7,13 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing, TOUCH_TARGET } from '../../theme';
 import { CONTROL_STRIP_HEIGHT } from '../RouteMap/layout';
 import type { RouteMapProps } from '../RouteMap/types';
+import { createMapGesture } from './createMapGesture';
 import { MapBackground } from './MapBackground';
 import { MapDrawing } from './MapDrawing';
 import { MapScale } from './MapScale';
 import { PinCallout } from './PinCallout';
 import { CursorDot, PositionDot } from './PositionDot';
-import { createMapGesture } from './createMapGesture';
-
-/** Room for the end pins and a label beside the fitted route. */
-const FIT_MARGIN = { x: 36, y: 44 };
+import { useMapCamera } from './useMapCamera';
 
 function findPinAt(point: Point, pins: MapPin[], camera: MapCamera): MapPin | null {
     const distances = pins.map((pin) => {
@@ -40,29 +38,14 @@ function InteractiveMap(props: RouteMapProps & { size: Size }) {
     const { ref, route, otherRoutes, position, cursor, padding, size } = props;
     const pins = useMemo(() => getMapPins(route), [route]);
     const uncoveredRect = useMemo(() => getUncoveredRect(size, padding), [size, padding]);
-    const fittedCamera = useMemo(
-        () => fitCamera(getRouteBounds(route), uncoveredRect, FIT_MARGIN),
-        [route, uncoveredRect],
-    );
-    // Null follows fittedCamera, so the route stays in view when the panel is resized.
-    const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
+    const { camera, moveCamera, fitRoute, centerOn } = useMapCamera(route, uncoveredRect);
     const [selectedPin, setSelectedPin] = useState<MapPin | null>(null);
-    const camera = movedCamera ?? fittedCamera;
-
     const gesture = createMapGesture({
-        onMove: (moveCamera) => setMovedCamera((current) => moveCamera(current ?? fittedCamera)),
+        onMove: moveCamera,
         onTap: (point) => setSelectedPin(findPinAt(point, pins, camera)),
     });
 
-    useImperativeHandle(ref, () => ({
-        fitRoute: () => setMovedCamera(null),
-        centerOn: (center) =>
-            setMovedCamera({
-                center,
-                anchor: fittedCamera.anchor,
-                metersPerPixel: camera.metersPerPixel,
-            }),
-    }));
+    useImperativeHandle(ref, () => ({ fitRoute, centerOn }));
 
     return (
         <GestureDetector gesture={gesture}>

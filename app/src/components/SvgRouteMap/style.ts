@@ -40,7 +40,7 @@ export const useStyles = createStyleHook((colors) => ({
         borderWidth: 1.5,
         borderColor: colors.routeCasing,
         backgroundColor: colors.routeLine,
-        opacity: 0.3,
+        opacity: 0.25,
     },
     cursor: { backgroundColor: colors.amber, boxShadow: PIN_SHADOW },
     label: {

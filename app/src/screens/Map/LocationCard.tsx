@@ -28,8 +28,7 @@ export function LocationCard({ message, onOpenSettings, onRetry, onDismiss }: Lo
                 {action && (
                     <Button
                         label={action === 'settings' ? 'Open Settings' : 'Try again'}
-                        variant="tonal"
-                        isCompact
+                        variant="text"
                         onPress={action === 'settings' ? onOpenSettings : onRetry}
                         style={styles.cardAction}
                     />

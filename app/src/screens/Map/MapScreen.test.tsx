@@ -44,7 +44,15 @@ describe('choosing a route', () => {
         expect(screen.getByText('Distance 14.0 km · Est. time 12:00')).toBeOnTheScreen();
     });
 
-    it('opens the list at the current route', async () => {
+    it('lists all 41 bundled routes', async () => {
+        await openGoogleMap();
+
+        await pressButton(/^Choose a route/);
+
+        expect(screen.getAllByRole('radio')).toHaveLength(41);
+    });
+
+    it('marks the current route in the list', async () => {
         await openGoogleMap();
 
         await pressButton(/^Choose a route/);

@@ -1,6 +1,8 @@
 import type { TextProps } from '../../components/Text/Text';
 import { Text } from '../../components/Text/Text';
-import { MAX_OVERLAY_FONT_SCALE } from './style';
+
+/** Larger text over the map would leave no room for the route. */
+const MAX_OVERLAY_FONT_SCALE = 1.3;
 
 /** Text that floats over the map. */
 export function OverlayText(props: TextProps) {

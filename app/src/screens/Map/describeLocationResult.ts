@@ -1,5 +1,5 @@
 import type { Route } from '@puncak/core';
-import { findNearestCheckpoint, formatDistance } from '@puncak/core';
+import { describeCheckpoint, findNearestCheckpoint, formatDistance } from '@puncak/core';
 import type { IconName } from '../../components/Icon/Icon';
 import type { LocationResult } from '../../hooks/useLocation';
 
@@ -62,7 +62,7 @@ export function describeLocationResult(
         return {
             icon: 'map-marker-check-outline',
             title: `You’re at ${checkpoint.name}`,
-            text: 'By your phone’s GPS.',
+            text: describeCheckpoint(checkpoint),
             action: null,
         };
     }

@@ -2,8 +2,6 @@ import { createStyleHook, radii, RAISED_SHADOW, spacing, TOUCH_TARGET } from '..
 
 export const HEADER_HEIGHT = 52;
 export const NOTICE_HEIGHT = 26;
-/** Larger text over the map would leave no room for the route. */
-export const MAX_OVERLAY_FONT_SCALE = 1.3;
 
 export const useStyles = createStyleHook((colors) => ({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapTop },
@@ -53,6 +51,6 @@ export const useStyles = createStyleHook((colors) => ({
         boxShadow: RAISED_SHADOW,
     },
     cardBody: { flex: 1 },
-    cardAction: { alignSelf: 'flex-start', marginTop: spacing.sm },
+    cardAction: { alignSelf: 'flex-start', marginBottom: -spacing.md },
     cardClose: { margin: -spacing.sm, marginTop: -spacing.md },
 }));

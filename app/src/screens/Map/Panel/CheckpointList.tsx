@@ -7,6 +7,7 @@ import {
     roundToFiveMinutes,
 } from '@puncak/core';
 import { View } from 'react-native';
+import { ExportRouteButton } from '../../../components/ExportRouteButton/ExportRouteButton';
 import { Icon } from '../../../components/Icon/Icon';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { Text } from '../../../components/Text/Text';
@@ -81,6 +82,7 @@ export function CheckpointList({ route, selectedKm, onSelect }: CheckpointListPr
                 <Text variant="secondary" color="textSecondary">
                     Water sources can run dry. Ask at the basecamp before you start.
                 </Text>
+                <ExportRouteButton route={route} />
             </View>
         </View>
     );

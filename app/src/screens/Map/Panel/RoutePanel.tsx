@@ -1,9 +1,8 @@
 import type { Route, RoutePoint } from '@puncak/core';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ElevationProfile } from '../../../components/ElevationProfile/ElevationProfile';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { CheckpointList } from './CheckpointList';
@@ -28,13 +27,13 @@ interface RoutePanelProps {
 export function RoutePanel(props: RoutePanelProps) {
     const { route, cursor, onCursorChange, bottomInset, onHeightChange } = props;
     const styles = useStyles();
-    const frame = useSafeAreaFrame();
+    const { height: windowHeight } = useWindowDimensions();
     const scrollRef = useRef<ScrollView>(null);
     const [isExpanded, setIsExpanded] = useState(false);
     const [summarySize, handleSummaryLayout] = useLayoutSize();
     const [profileSize, handleProfileLayout] = useLayoutSize();
     const bodyHeight =
-        (profileSize?.height ?? 0) + (isExpanded ? Math.round(frame.height * EXPANSION_RATIO) : 0);
+        (profileSize?.height ?? 0) + (isExpanded ? Math.round(windowHeight * EXPANSION_RATIO) : 0);
     const height = (summarySize?.height ?? 0) + bodyHeight + bottomInset;
     const bodyStyle = useAnimatedStyle(() => ({ height: withTiming(bodyHeight, EXPAND_TIMING) }));
 

@@ -25,7 +25,7 @@ interface RouteSummaryProps {
 
 export function RouteSummary({ route, isExpanded, onToggle }: RouteSummaryProps) {
     const styles = useStyles();
-    const hasElevation = getElevationProfile(route).length > 0;
+    const isGainKnown = route.gainM > 0 || getElevationProfile(route).length > 0;
 
     return (
         <View>
@@ -54,7 +54,7 @@ export function RouteSummary({ route, isExpanded, onToggle }: RouteSummaryProps)
                 <View style={styles.fact}>
                     <Icon name="arrow-top-right" size={16} color="action" />
                     <OverlayText variant="secondary" weight="medium">
-                        {hasElevation ? `${formatMeters(route.gainM)} gain` : 'Gain unknown'}
+                        {isGainKnown ? `${formatMeters(route.gainM)} gain` : 'Gain unknown'}
                     </OverlayText>
                 </View>
                 {route.difficulty && (

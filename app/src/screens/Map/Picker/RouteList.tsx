@@ -1,39 +1,21 @@
-import type { Mountain, Route, RouteGroup } from '@puncak/core';
-import { clamp, estimateHikingMinutes, formatDuration, formatKilometers } from '@puncak/core';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import type { Route, RouteGroup } from '@puncak/core';
+import { estimateHikingMinutes, formatDuration, formatKilometers } from '@puncak/core';
+import { useRef } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { ContentImage } from '../../../components/ContentImage/ContentImage';
 import { Icon } from '../../../components/Icon/Icon';
+import { Text } from '../../../components/Text/Text';
 import { TouchableRow } from '../../../components/Touchable/TouchableRow';
-import { TOUCH_TARGET } from '../../../theme';
-import { OverlayText } from '../OverlayText';
-import { MAX_OVERLAY_FONT_SCALE } from '../style';
 import { useStyles } from './style';
-
-const VISIBLE_ROW_COUNT = 9;
-/** Rows shown above the selected route, so that its mountain's heading is usually in view. */
-const LEADING_ROW_COUNT = 4;
-
-function MountainHeading({ mountain, height }: { mountain: Mountain; height: number }) {
-    const styles = useStyles();
-
-    return (
-        <View style={[styles.row, { height }]}>
-            <ContentImage imageUrl={mountain.imageUrl} style={styles.rowImage} />
-            <OverlayText role="heading" variant="overline" color="textSecondary">
-                {mountain.name}
-            </OverlayText>
-        </View>
-    );
-}
 
 interface RouteRowProps {
     route: Route;
-    height: number;
     isSelected: boolean;
     onPress: () => void;
 }
 
-function RouteRow({ route, height, isSelected, onPress }: RouteRowProps) {
+function RouteRow({ route, isSelected, onPress }: RouteRowProps) {
     const styles = useStyles();
     const duration = formatDuration(estimateHikingMinutes(route));
 
@@ -42,22 +24,23 @@ function RouteRow({ route, height, isSelected, onPress }: RouteRowProps) {
             role="radio"
             aria-checked={isSelected}
             onPress={onPress}
-            style={[styles.row, { height }, isSelected && styles.selectedRow]}
+            style={[styles.row, isSelected && styles.selectedRow]}
         >
             <View style={styles.check}>
                 {isSelected && <Icon name="check-bold" size={18} color="success" />}
             </View>
-            <OverlayText
-                weight={isSelected ? 'bold' : 'medium'}
-                color={isSelected ? 'success' : 'text'}
-                numberOfLines={2}
-                style={styles.routeName}
-            >
-                {route.name}
-            </OverlayText>
-            <OverlayText variant="secondary" color={isSelected ? 'success' : 'textSecondary'}>
-                {`${formatKilometers(route.distanceKm)} · ${duration}`}
-            </OverlayText>
+            <View style={styles.rowText}>
+                <Text
+                    weight={isSelected ? 'bold' : 'medium'}
+                    color={isSelected ? 'success' : 'text'}
+                    style={styles.routeName}
+                >
+                    {route.name}
+                </Text>
+                <Text variant="secondary" color={isSelected ? 'success' : 'textSecondary'}>
+                    {`${formatKilometers(route.distanceKm)} · ${duration}`}
+                </Text>
+            </View>
         </TouchableRow>
     );
 }
@@ -65,47 +48,49 @@ function RouteRow({ route, height, isSelected, onPress }: RouteRowProps) {
 interface RouteListProps {
     groups: RouteGroup[];
     selectedRouteId: string;
-    startsAtSelection: boolean;
+    /** The group that the list is scrolled to when it appears. */
+    initialMountainId: string | null;
     onSelect: (routeId: string) => void;
 }
 
 export function RouteList({
     groups,
     selectedRouteId,
-    startsAtSelection,
+    initialMountainId,
     onSelect,
 }: RouteListProps) {
-    const { fontScale } = useWindowDimensions();
-    const rowHeight = Math.round(TOUCH_TARGET * clamp(fontScale, 1, MAX_OVERLAY_FONT_SCALE));
-    const items = groups.flatMap(({ mountain, routes }) => [mountain, ...routes]);
-    const selectedIndex = items.findIndex(({ id }) => id === selectedRouteId);
-    const lastStartIndex = Math.max(0, items.length - VISIBLE_ROW_COUNT);
+    const styles = useStyles();
+    const scrollRef = useRef<ScrollView>(null);
+
+    function scrollToGroup({ nativeEvent }: LayoutChangeEvent) {
+        scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    }
 
     return (
-        <FlatList
-            data={items}
-            getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-            initialScrollIndex={
-                startsAtSelection ? clamp(selectedIndex - LEADING_ROW_COUNT, 0, lastStartIndex) : 0
-            }
-            initialNumToRender={VISIBLE_ROW_COUNT + 1}
-            windowSize={5}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            // Half a row shows that the list scrolls.
-            style={{ maxHeight: (VISIBLE_ROW_COUNT + 0.5) * rowHeight }}
-            renderItem={({ item }) =>
-                'mountainId' in item ? (
-                    <RouteRow
-                        route={item}
-                        height={rowHeight}
-                        isSelected={item.id === selectedRouteId}
-                        onPress={() => onSelect(item.id)}
-                    />
-                ) : (
-                    <MountainHeading mountain={item} height={rowHeight} />
-                )
-            }
-        />
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.list}>
+            {groups.map(({ mountain, routes }) => (
+                <View
+                    key={mountain.id}
+                    role="radiogroup"
+                    aria-label={mountain.name}
+                    onLayout={mountain.id === initialMountainId ? scrollToGroup : undefined}
+                >
+                    <View style={styles.row}>
+                        <ContentImage imageUrl={mountain.imageUrl} style={styles.rowImage} />
+                        <Text variant="overline" color="textSecondary">
+                            {mountain.name}
+                        </Text>
+                    </View>
+                    {routes.map((route) => (
+                        <RouteRow
+                            key={route.id}
+                            route={route}
+                            isSelected={route.id === selectedRouteId}
+                            onPress={() => onSelect(route.id)}
+                        />
+                    ))}
+                </View>
+            ))}
+        </ScrollView>
     );
 }

@@ -1,3 +1,4 @@
+import type { Route } from '@puncak/core';
 import { groupRoutesByMountain } from '@puncak/core';
 import { useMemo, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
@@ -12,13 +13,13 @@ import { useStyles } from './style';
 const FADE_IN = FadeIn.duration(160);
 
 interface RouteMenuProps {
-    selectedRouteId: string;
+    selectedRoute: Route;
     top: number;
     onSelect: (routeId: string) => void;
     onClose: () => void;
 }
 
-export function RouteMenu({ selectedRouteId, top, onSelect, onClose }: RouteMenuProps) {
+export function RouteMenu({ selectedRoute, top, onSelect, onClose }: RouteMenuProps) {
     const styles = useStyles();
     const routes = useAppSelector(selectRoutes);
     const [query, setQuery] = useState('');
@@ -53,8 +54,8 @@ export function RouteMenu({ selectedRouteId, top, onSelect, onClose }: RouteMenu
                         <RouteList
                             key={query}
                             groups={groups}
-                            selectedRouteId={selectedRouteId}
-                            startsAtSelection={query === ''}
+                            selectedRouteId={selectedRoute.id}
+                            initialMountainId={query === '' ? selectedRoute.mountainId : null}
                             onSelect={onSelect}
                         />
                     ) : (

@@ -51,7 +51,7 @@ export const RoutePicker = memo(function RoutePicker({
             </Touchable>
             {isOpen && (
                 <RouteMenu
-                    selectedRouteId={route.id}
+                    selectedRoute={route}
                     top={menuTop}
                     onSelect={handleSelect}
                     onClose={() => setIsOpen(false)}

@@ -1,4 +1,4 @@
-import { createStyleHook, radii, RAISED_SHADOW, spacing } from '../../../theme';
+import { createStyleHook, radii, RAISED_SHADOW, spacing, TOUCH_TARGET } from '../../../theme';
 import { HEADER_HEIGHT } from '../style';
 
 const ROW_IMAGE_SIZE = 26;
@@ -39,7 +39,10 @@ export const useStyles = createStyleHook((colors) => ({
     },
     search: { marginBottom: spacing.xs },
     empty: { padding: spacing.lg, textAlign: 'center' },
+    // Half a row shows that the list scrolls.
+    list: { maxHeight: 9.5 * TOUCH_TARGET },
     row: {
+        minHeight: TOUCH_TARGET,
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.sm,
@@ -49,5 +52,14 @@ export const useStyles = createStyleHook((colors) => ({
     selectedRow: { backgroundColor: colors.successBackground },
     rowImage: { width: ROW_IMAGE_SIZE, height: ROW_IMAGE_SIZE, borderRadius: 6 },
     check: { width: ROW_IMAGE_SIZE, alignItems: 'center' },
-    routeName: { flex: 1, lineHeight: 18 },
+    rowText: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: spacing.sm,
+        paddingVertical: spacing.xs,
+    },
+    routeName: { flexShrink: 1 },
 }));
