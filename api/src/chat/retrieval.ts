@@ -1,25 +1,29 @@
-import { findPassages } from '@puncak/core';
+import { findPassages, searchContent } from '@puncak/core';
 import type { ChatTurn, Passage } from '@puncak/core';
 
 const QUESTION_PASSAGE_COUNT = 5;
 const CONTEXT_PASSAGE_COUNT = 4;
-/** User messages in the context query, the new question included. */
-const CONTEXT_QUESTION_COUNT = 3;
+
+/** Returns the content ids of the latest subject and the latest mountain in `questions`. */
+function findSubjectIds(questions: string[]): string[] {
+    const links = [...questions].reverse().flatMap(searchContent);
+    const subjects = [links[0], links.find(({ type }) => type === 'mountain')];
+    return [...new Set(subjects.flatMap((link) => link?.id ?? []))];
+}
 
 /**
- * Returns the passages for the last question, then those for the recent questions together,
- * because a follow-up such as "is there water there?" does not name its subject.
+ * Returns the passages for the last question, then those for that question with the subjects of
+ * the earlier ones, because a follow-up such as "is there water there?" does not name its subject.
  */
 export function retrievePassages(turns: ChatTurn[]): Passage[] {
     const questions = turns.filter(({ role }) => role === 'user').map(({ text }) => text);
-    const questionPassages = findPassages(questions.at(-1) ?? '', QUESTION_PASSAGE_COUNT);
-    if (questions.length === 1) {
+    const question = questions.at(-1) ?? '';
+    const questionPassages = findPassages(question, QUESTION_PASSAGE_COUNT);
+    const subjectIds = findSubjectIds(questions.slice(0, -1));
+    if (subjectIds.length === 0) {
         return questionPassages;
     }
 
-    const contextQuery = questions.slice(-CONTEXT_QUESTION_COUNT).join('\n');
-    const contextPassages = findPassages(contextQuery, CONTEXT_PASSAGE_COUNT).filter(
-        ({ text }) => !questionPassages.some((passage) => passage.text === text),
-    );
-    return [...questionPassages, ...contextPassages];
+    const contextPassages = findPassages([...subjectIds, question].join(' '), CONTEXT_PASSAGE_COUNT);
+    return [...new Set([...questionPassages, ...contextPassages])];
 }

@@ -1,6 +1,6 @@
 const GENERAL_QUESTIONS = [
     'What should I pack?',
-    'Which mountain is best for beginners?',
+    'Best mountain for beginners?',
     'How much water should I carry?',
     'How do I avoid altitude sickness?',
 ];

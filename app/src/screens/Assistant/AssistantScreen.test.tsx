@@ -116,6 +116,14 @@ describe('suggested questions', () => {
         expect(screen.getByText(CANNED_ANSWER)).toBeVisible();
     });
 
+    it('are hidden under the rescue card', async () => {
+        await renderAssistant();
+
+        await askQuestion('my friend is unconscious');
+
+        expect(screen.queryByRole('button', { name: /What should I pack\?/ })).toBeNull();
+    });
+
     it('omit a question that was already asked', async () => {
         await renderAssistant();
 

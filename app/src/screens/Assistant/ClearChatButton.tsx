@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button/Button';
 import { ConfirmDialog } from '../../components/Modal/ConfirmDialog';
+import { Text } from '../../components/Text/Text';
+import { Touchable } from '../../components/Touchable/Touchable';
 import { selectHasMessages, threadCleared } from '../../store/chat/chat.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { styles } from './style';
@@ -18,12 +19,7 @@ export function ClearChatButton() {
     return (
         <>
             {hasMessages && (
-                <Button
-                    variant="text"
-                    label="Clear chat"
-                    onPress={() => setIsConfirming(true)}
-                    style={styles.clearButton}
-                />
+                <Touchable onPress={() => setIsConfirming(true)} style={styles.clearButton}><Text variant="secondary" weight="bold" color="success" style={styles.centered}>Clear chat</Text></Touchable>
             )}
             <ConfirmDialog
                 isVisible={isConfirming}

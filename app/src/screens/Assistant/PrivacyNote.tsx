@@ -4,7 +4,7 @@ import { styles } from './style';
 export function PrivacyNote() {
     return (
         <Text variant="caption" color="textSecondary" style={styles.centered}>
-            Messages go to our server. Health answers do not.
+            Messages go to our server. Your Health Check does not.
         </Text>
     );
 }

@@ -26,8 +26,7 @@ export function Welcome() {
                     Ask before you climb
                 </Text>
                 <Text color="textSecondary" style={styles.centered}>
-                    Routes, permits, gear and staying safe. Answers can be wrong, so confirm at
-                    basecamp.
+                    Routes, permits, gear and safety. Answers can be wrong, so check at basecamp.
                 </Text>
             </View>
             <ListCard>

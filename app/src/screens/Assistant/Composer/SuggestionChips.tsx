@@ -1,5 +1,7 @@
 import { ScrollView } from 'react-native';
 import { Chip } from '../../../components/Chip/Chip';
+import { selectThread } from '../../../store/chat/chat.slice';
+import { useAppSelector } from '../../../store/hooks';
 import { useAskQuestion } from '../useAskQuestion';
 import { useSuggestedQuestions } from '../useSuggestedQuestions';
 import { useStyles } from './style';
@@ -8,6 +10,10 @@ export function SuggestionChips() {
     const styles = useStyles();
     const questions = useSuggestedQuestions();
     const askQuestion = useAskQuestion();
+    const isEmergency = useAppSelector((state) => selectThread(state).at(-1)?.intent === 'emergency');
+    if (isEmergency || questions.length === 0) {
+ return null;
+}
 
     return (
         <ScrollView
