@@ -3,9 +3,10 @@ import type { ChatTurn, ContentLink, Passage } from '@puncak/core';
 import type { LanguageModel } from '../../api/src/language-model/language-model';
 
 const FOLLOW_UP_PATTERN = /^(and|what about|how about)\b|\b(there|it|them|sana|situ)\W*$/i;
+const OVERVIEW_HEADING = 'Overview';
 const MAX_QUOTE_COUNT = 2;
 /** A second passage is quoted only if the answer stays this short. */
-const MAX_COMBINED_LENGTH = 750;
+const MAX_COMBINED_LENGTH = 650;
 
 /** Returns the links that the last question is about, best first. */
 function findSubjects(turns: ChatTurn[]): ContentLink[] {
@@ -21,16 +22,24 @@ function findSubjects(turns: ChatTurn[]): ContentLink[] {
     return [...searchContent(subjectQuestion).slice(0, 1), ...links];
 }
 
-function formatQuote({ title, heading, text }: Passage): string {
-    return heading === 'Overview' ? text : `${title} · ${heading}\n${text}`;
+/** A topic's introduction holds no advice, so it is quoted only when no section was retrieved. */
+function selectPassages(passages: Passage[], subject: ContentLink | undefined): Passage[] {
+    const subjectPassages = passages.filter(({ link }) => link.id === subject?.id);
+    const sections = subjectPassages.filter(
+        ({ link, heading }) => link.type !== 'topic' || heading !== OVERVIEW_HEADING,
+    );
+    return (sections.length > 0 ? sections : subjectPassages).slice(0, MAX_QUOTE_COUNT);
 }
 
-/** Quotes the best retrieved passage of each subject of the question. */
+function formatQuote({ title, heading, text }: Passage): string {
+    return heading === OVERVIEW_HEADING ? text : `${title} · ${heading}\n${text}`;
+}
+
+/** Quotes the best retrieved passages of the question's main subject. */
 export const fakeLanguageModel: LanguageModel = {
     async generateAnswer({ passages, turns }) {
         const links = findSubjects(turns);
-        const subjectPassages = links.flatMap(({ id }) => passages.find(({ link }) => link.id === id) ?? []);
-        const quotes = [...new Set(subjectPassages)].slice(0, MAX_QUOTE_COUNT).map(formatQuote);
+        const quotes = selectPassages(passages, links[0]).map(formatQuote);
         const [bestQuote] = quotes;
         if (bestQuote === undefined) {
             return { intent: 'off_topic', answer: '', links: [] };

@@ -24,6 +24,9 @@ export function retrievePassages(turns: ChatTurn[]): Passage[] {
         return questionPassages;
     }
 
-    const contextPassages = findPassages([...subjectIds, question].join(' '), CONTEXT_PASSAGE_COUNT);
+    const contextPassages = findPassages(
+        [...subjectIds, question].join(' '),
+        CONTEXT_PASSAGE_COUNT,
+    );
     return [...new Set([...questionPassages, ...contextPassages])];
 }

@@ -1,8 +1,8 @@
 const GENERAL_QUESTIONS = [
     'What should I pack?',
-    'Best mountain for beginners?',
+    'Best first mountain?',
     'How much water should I carry?',
-    'How do I avoid altitude sickness?',
+    'Signs of altitude sickness?',
 ];
 
 /** `mountainName` is the mountain of the next trip, if there is one. */
@@ -12,8 +12,8 @@ export function getSuggestedQuestions(mountainName: string | undefined): string[
     }
     return [
         `How hard is ${mountainName}?`,
-        `What permit do I need for ${mountainName}?`,
+        `Do I need a permit for ${mountainName}?`,
         `What are the hazards on ${mountainName}?`,
-        `What should I pack for ${mountainName}?`,
+        `Is there water on ${mountainName}?`,
     ];
 }

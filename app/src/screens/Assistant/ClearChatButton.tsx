@@ -19,7 +19,11 @@ export function ClearChatButton() {
     return (
         <>
             {hasMessages && (
-                <Touchable onPress={() => setIsConfirming(true)} style={styles.clearButton}><Text variant="secondary" weight="bold" color="success" style={styles.centered}>Clear chat</Text></Touchable>
+                <Touchable onPress={() => setIsConfirming(true)} style={styles.clearButton}>
+                    <Text variant="secondary" weight="bold" color="success" style={styles.centered}>
+                        Clear chat
+                    </Text>
+                </Touchable>
             )}
             <ConfirmDialog
                 isVisible={isConfirming}

@@ -10,10 +10,12 @@ export function SuggestionChips() {
     const styles = useStyles();
     const questions = useSuggestedQuestions();
     const askQuestion = useAskQuestion();
-    const isEmergency = useAppSelector((state) => selectThread(state).at(-1)?.intent === 'emergency');
+    const isEmergency = useAppSelector(
+        (state) => selectThread(state).at(-1)?.intent === 'emergency',
+    );
     if (isEmergency || questions.length === 0) {
- return null;
-}
+        return null;
+    }
 
     return (
         <ScrollView

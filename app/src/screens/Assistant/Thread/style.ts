@@ -1,5 +1,6 @@
 import { createStyleHook, GUTTER, radii, spacing, TOUCH_TARGET } from '../../../theme';
 
+export const LINK_IMAGE_SIZE = 32;
 const TAIL_RADIUS = 4;
 
 export const useStyles = createStyleHook((colors) => ({
@@ -54,7 +55,12 @@ export const useStyles = createStyleHook((colors) => ({
         borderRadius: TOUCH_TARGET / 2,
         backgroundColor: colors.successBackground,
     },
-    linkImage: { width: 32, height: 32, borderRadius: 16, backgroundColor: colors.onImage },
+    linkImage: {
+        width: LINK_IMAGE_SIZE,
+        height: LINK_IMAGE_SIZE,
+        borderRadius: radii.pill,
+        backgroundColor: colors.onImage,
+    },
     typing: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 5 },
     dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.fill },
 }));
