@@ -21,7 +21,7 @@ test('assistant conversation', async ({ page }) => {
 test('assistant typing', async ({ page }) => {
     await openPreview(page, { chat: 'slow' });
     await pressTab(page, 'Assistant');
-    await pressButton(page, 'What should I pack?');
+    await pressButton(page, 'What are the essentials?');
     await captureState(page, 'assistant-typing');
 });
 

@@ -85,6 +85,6 @@ describe('getSuggestedQuestions', () => {
     });
 
     it('is general without a trip', () => {
-        expect(getSuggestedQuestions(undefined)[0]).toBe('What should I pack?');
+        expect(getSuggestedQuestions(undefined)[0]).toBe('What are the essentials?');
     });
 });

@@ -1,5 +1,5 @@
 const GENERAL_QUESTIONS = [
-    'What should I pack?',
+    'What are the essentials?',
     'Best first mountain?',
     'How much water should I carry?',
     'Signs of altitude sickness?',

@@ -111,7 +111,7 @@ describe('suggested questions', () => {
     it('are answered when pressed', async () => {
         await renderAssistant();
 
-        await pressButton(/What should I pack\?/);
+        await pressButton(/What are the essentials\?/);
 
         expect(screen.getByText(CANNED_ANSWER)).toBeVisible();
     });
@@ -121,15 +121,15 @@ describe('suggested questions', () => {
 
         await askQuestion('my friend is unconscious');
 
-        expect(screen.queryByRole('button', { name: /What should I pack\?/ })).toBeNull();
+        expect(screen.queryByRole('button', { name: /What are the essentials\?/ })).toBeNull();
     });
 
     it('omit a question that was already asked', async () => {
         await renderAssistant();
 
-        await askQuestion('What should I pack?');
+        await askQuestion('What are the essentials?');
 
-        expect(screen.queryByRole('button', { name: /What should I pack\?/ })).toBeNull();
+        expect(screen.queryByRole('button', { name: /What are the essentials\?/ })).toBeNull();
     });
 });
 
