@@ -12,6 +12,15 @@ const SUFFIX_RULES: [suffix: string, replacement: string][] = [
     ['nya', ''],
     ['ku', ''],
 ];
+/** Tried in order until one gives a known word. */
+const REWRITES: ((word: string) => string)[] = [
+    (word) => word,
+    // Letters repeated for emphasis: "tolonggg".
+    (word) => word.replace(/(.)\1+/g, '$1'),
+    // Indonesian verb affixes: "disusun", "siapkan".
+    (word) => word.replace(/^(?:di|ke|ter|ber|nge)(?=.{4})/, ''),
+    (word) => word.replace(/^(?:di)?(.{4,12}?)(?:kan|in)$/, '$1'),
+];
 const MIN_STEM_LENGTH = 3;
 const MIN_TYPO_LENGTH = 4;
 /** Replacing or deleting a letter of a shorter word usually gives another real word. */
@@ -41,10 +50,6 @@ export function createLexicon(words: Set<string>): Lexicon {
     const wordsByShape = new Map<string, string[]>();
     words.forEach((word) => appendToGroup(wordsByShape, getShapeKey(word, word.length), word));
     return { words, wordsByShape };
-}
-
-function collapseRepeatedLetters(word: string): string {
-    return word.replace(/(.)\1+/g, '$1');
 }
 
 export function listBaseForms(word: string): string[] {
@@ -95,14 +100,11 @@ export function resolveWord(lexicon: Lexicon, typed: string): string[] {
     const findKnownForms = (word: string) =>
         listBaseForms(word).filter((form) => lexicon.words.has(form));
 
-    const knownForms = findKnownForms(typed);
-    if (knownForms.length > 0) {
-        return knownForms;
-    }
-    // Letters are repeated for emphasis: "tolonggg", "heeelp".
-    const collapsedForms = findKnownForms(collapseRepeatedLetters(typed));
-    if (collapsedForms.length > 0) {
-        return collapsedForms;
+    for (const rewrite of REWRITES) {
+        const knownForms = findKnownForms(rewrite(typed));
+        if (knownForms.length > 0) {
+            return knownForms;
+        }
     }
     for (const form of listBaseForms(typed)) {
         const corrections = findCorrections(lexicon, form);

@@ -3,7 +3,9 @@ import { findPhrases, indexPhrases } from './phrases';
 import { tokenize, type Language } from './tokenize';
 
 const language: Language = {
-    lexicon: createLexicon(new Set(['leg', 'arm', 'broken', 'slip', 'not', 'can', 'walk', 'help'])),
+    lexicon: createLexicon(
+        new Set(['leg', 'arm', 'broken', 'slip', 'not', 'can', 'walk', 'help', 'susun']),
+    ),
     classNamesByWord: new Map([
         ['leg', ['$limb']],
         ['not', ['$not']],
@@ -21,6 +23,7 @@ describe('findPhrases', () => {
         ['an alternative', 'leg|arm broken', 'arm broken'],
         ['a class', '$limb broken', 'leg broken'],
         ['an inflected word', 'slip', 'slipped'],
+        ['a word with an Indonesian prefix', 'susun', 'disusun'],
         ['a misspelled word', 'broken', 'brokn'],
         ['across a filler', 'leg broken', 'leg very broken'],
         ['an empty gap', 'leg _ broken', 'leg broken'],
