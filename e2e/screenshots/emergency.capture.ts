@@ -7,7 +7,7 @@ test('emergency card with a position', async ({ page }) => {
     await openPreview(page, { location: 'granted' });
     await pressButton(page, /^SOS/);
     await captureState(page, 'emergency');
-    await pressButton(page, /^Add an emergency contact/);
+    await pressButton(page, /^Add emergency contact/);
     await page.getByRole('textbox', { name: 'Phone number' }).fill('0812');
     await pressButton(page, 'Save contact');
     await captureState(page, 'emergency-contact-error');

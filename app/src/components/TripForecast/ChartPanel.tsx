@@ -8,6 +8,7 @@ import type { Timeline } from './chartLayout';
 import {
     AXIS_FONT_SIZE,
     buildBandPath,
+    buildMarkerPath,
     createChartScale,
     getValueRange,
     PLOT_LEFT,
@@ -91,13 +92,9 @@ export function ChartPanel({ panel, timeline }: { panel: ChartPanelSpec; timelin
                             />
                         ))}
                         {markerTimestamp !== null && (
-                            <Line
-                                x1={scale.getX(markerTimestamp)}
-                                x2={scale.getX(markerTimestamp)}
-                                y1={0}
-                                y2={height}
-                                stroke={colors.selection}
-                                strokeWidth={1.5}
+                            <Path
+                                d={buildMarkerPath(scale.getX(markerTimestamp), height)}
+                                fill={colors.selection}
                             />
                         )}
                     </Svg>

@@ -3,8 +3,10 @@ import {
     findHourAt,
     formatClockTime,
     formatCount,
+    formatDate,
     getUtcOffsetMinutes,
     summarizeForecast,
+    toCalendarDate,
 } from '@puncak/core';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -29,6 +31,8 @@ export function ForecastChart({ hours, timeZone, summitTimestamp }: ForecastChar
     const [width, setWidth] = useState(0);
     const utcOffsetMinutes = getUtcOffsetMinutes(timeZone);
     const summary = summarizeForecast(hours);
+    const summitWeekday = formatDate(toCalendarDate(summitTimestamp, utcOffsetMinutes), 'weekday');
+    const summitTime = formatClockTime(summitTimestamp, utcOffsetMinutes);
     const timeline = {
         hours,
         width,
@@ -48,8 +52,8 @@ export function ForecastChart({ hours, timeZone, summitTimestamp }: ForecastChar
             <View style={styles.badges}>
                 {timeline.markerTimestamp !== null && (
                     <Badge
-                        icon="flag-variant"
-                        label={`At the top ${formatClockTime(summitTimestamp, utcOffsetMinutes)} ${timeZone}`}
+                        icon="flag-triangle"
+                        label={`At the top ${summitWeekday} ${summitTime} ${timeZone}`}
                     />
                 )}
                 {summary.thunderstormHourCount > 0 && (

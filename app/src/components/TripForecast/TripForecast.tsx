@@ -13,8 +13,9 @@ import { Text } from '../Text/Text';
 import { WeatherAttribution } from '../WeatherAttribution/WeatherAttribution';
 import { ArrivalConditions } from './ArrivalConditions';
 import { ForecastChart } from './ForecastChart';
+import { styles } from './style';
 
-const SKELETON_BODY_HEIGHT = 380;
+const SKELETON_BODY_HEIGHT = 400;
 
 interface TripForecastProps extends TimeRange {
     mountain: Mountain;
@@ -32,7 +33,7 @@ export function TripForecast({ mountain, summitTimestamp, ...range }: TripForeca
     }
     if (forecast.status !== 'ready') {
         return (
-            <Card>
+            <Card style={styles.card}>
                 <SectionHeader title="Summit forecast" />
                 {forecast.status === 'loading' && (
                     <ForecastSkeleton bodyHeight={SKELETON_BODY_HEIGHT} />
@@ -59,7 +60,7 @@ export function TripForecast({ mountain, summitTimestamp, ...range }: TripForeca
         </Text>
     );
     return (
-        <Card>
+        <Card style={styles.card}>
             <SectionHeader title="Summit forecast" trailing={forecast.isFresh && age} />
             {!forecast.isFresh && (
                 <ExpiredForecastNotice

@@ -134,6 +134,11 @@ export function buildBandPath(
         .join('');
 }
 
+/** Returns SVG path data for a flag whose pole stands at `x`. */
+export function buildMarkerPath(x: number, height: number): string {
+    return `${buildRectanglePath(x, 1.5, 0, height)}M${x} 0l9 3.5l-9 3.5z`;
+}
+
 /** Returns ticks on round local hours. Midnight is labeled with the weekday. */
 export function getTimeTicks(
     hours: readonly HourlyForecast[],

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
+    card: { paddingTop: spacing.sm },
     chart: { gap: spacing.sm },
     panel: { gap: 2 },
     legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },

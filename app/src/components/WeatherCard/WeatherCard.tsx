@@ -1,5 +1,6 @@
 import type { Mountain } from '@puncak/core';
 import { formatUpdatedLabel, formatWindSpeed, getSummitOutlook, isNight } from '@puncak/core';
+import { View } from 'react-native';
 import { useForecast } from '../../hooks/useForecast';
 import { useNow } from '../../hooks/useNow';
 import { Card } from '../Card/Card';
@@ -10,10 +11,12 @@ import { Text } from '../Text/Text';
 import { WeatherAttribution } from '../WeatherAttribution/WeatherAttribution';
 import { WeatherConditions } from '../WeatherConditions/WeatherConditions';
 import { ForecastDays } from './ForecastDays';
+import { useStyles } from './style';
 
-const SKELETON_BODY_HEIGHT = 120;
+const SKELETON_BODY_HEIGHT = 138;
 
 export function WeatherCard({ mountain }: { mountain: Mountain }) {
+    const styles = useStyles();
     const now = useNow();
     const { forecast, isLoading, retry } = useForecast(mountain, 'daily');
     const outlook = forecast && getSummitOutlook(forecast, now, mountain.timeZone);
@@ -53,9 +56,14 @@ export function WeatherCard({ mountain }: { mountain: Mountain }) {
             )}
             <ForecastDays days={days} />
             {current && (
-                <Text variant="caption" color="textSecondary">
-                    {`${updatedLabel} · Summit wind can be stronger`}
-                </Text>
+                <View style={styles.footnotes}>
+                    <Text variant="caption" color="textSecondary">
+                        {updatedLabel}
+                    </Text>
+                    <Text variant="caption" color="textSecondary">
+                        Summit wind can be stronger
+                    </Text>
+                </View>
             )}
             <WeatherAttribution />
         </Card>

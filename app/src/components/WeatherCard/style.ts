@@ -13,4 +13,10 @@ export const useStyles = createStyleHook((colors) => ({
         borderColor: colors.divider,
     },
     day: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    footnotes: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: spacing.sm,
+    },
 }));

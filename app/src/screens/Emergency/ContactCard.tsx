@@ -44,7 +44,7 @@ export function ContactCard() {
                 </>
             ) : (
                 <ListRow
-                    title="Add an emergency contact"
+                    title="Add emergency contact"
                     subtitle="Optional. Your SMS goes to them."
                     leading={<IconTile icon="account-plus-outline" />}
                     onPress={() => setIsEditing(true)}

@@ -8,9 +8,11 @@ import { selectRoutes } from '../../store/routes.selectors';
 import { LocationNotice } from './LocationNotice';
 import { MessageActions } from './MessageActions';
 import { PositionReadout } from './PositionReadout';
+import { useStyles } from './style';
 import type { Plan } from './usePlannedRoute';
 
 export function PositionCard({ plan }: { plan: Plan }) {
+    const styles = useStyles();
     const location = useLocation();
     const routes = useAppSelector(selectRoutes);
     const { position: fix } = location;
@@ -25,7 +27,7 @@ export function PositionCard({ plan }: { plan: Plan }) {
     const planDescription = describePlan(details);
 
     return (
-        <Card>
+        <Card style={styles.positionCard}>
             <PositionReadout fix={fix} nearest={nearest} />
             <LocationNotice location={location} />
             {planDescription !== null && (

@@ -27,6 +27,7 @@ export const useStyles = createStyleHook((colors) => ({
     callCard: { gap: spacing.sm, paddingBottom: spacing.md },
     rescueButton: { minHeight: 60 },
     centered: { textAlign: 'center' },
+    positionCard: { paddingTop: spacing.xs },
     readout: { gap: 2 },
     rowDetails: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));
