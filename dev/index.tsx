@@ -3,6 +3,7 @@ import { App } from '@puncak/app/src/App';
 import { registerRootComponent } from 'expo';
 import { LogBox } from 'react-native';
 import { createPreviewServices } from './createPreviewServices';
+import './preview.css';
 import { PreviewMap } from './PreviewMap';
 
 // react-native-modal listens for Android's back button, which a browser does not have.

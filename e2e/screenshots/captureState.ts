@@ -6,7 +6,7 @@ const SETTLE_MS = 350;
 const VIEWPORTS = { small: { width: 360, height: 640 }, large: { width: 430, height: 932 } };
 
 /** The preview ignores the system text size, so this doubles each text up to its native limit. */
-function doubleTextSize() {
+function scaleText(maxScale) {
     const maxScalesByFontSize = { 52: 1.2, 32: 1.3, 24: 1.5 };
     const elements = [
         ...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea'),
@@ -19,7 +19,7 @@ function doubleTextSize() {
         })
         .filter(({ fontFamily }) => fontFamily.includes('DMSans'));
     for (const { element, fontSize, lineHeight } of originals) {
-        const scale = maxScalesByFontSize[parseFloat(fontSize)] ?? 2;
+        const scale = Math.min(maxScalesByFontSize[parseFloat(fontSize)] ?? 2, maxScale);
         element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
         element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }
@@ -37,9 +37,10 @@ async function saveScreenshot(page, fileName, anchor) {
 
 /**
  * Saves the current state in both themes at both sizes, and once with 200% text, and checks its
- * accessibility. The locator `anchor` is scrolled to the centre for each image.
+ * accessibility. The locator `anchor` is scrolled to the centre for each image. `maxTextScale`
+ * is for a screen whose text has a lower native limit.
  */
-export async function captureState(page, name, anchor = undefined) {
+export async function captureState(page, name, anchor = undefined, maxTextScale = 2) {
     for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         for (const [size, viewport] of Object.entries(VIEWPORTS)) {
@@ -51,7 +52,7 @@ export async function captureState(page, name, anchor = undefined) {
 
     await page.setViewportSize(VIEWPORTS.small);
     await page.waitForTimeout(SETTLE_MS);
-    const restoreTextSize = await page.evaluateHandle(doubleTextSize);
+    const restoreTextSize = await page.evaluateHandle(scaleText, maxTextScale);
     await saveScreenshot(page, `${name}.text200.small`, anchor);
     await restoreTextSize.evaluate((restore) => restore());
     await page.setViewportSize(VIEWPORTS.large);
