@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { pressButton, pressTab } from './preview';
 
 export const SIX_ESSENTIALS = [
@@ -10,7 +11,7 @@ export const SIX_ESSENTIALS = [
 ];
 
 /** From any tab to Mountain Detail. */
-export async function openMountain(page, mountain) {
+export async function openMountain(page: Page, mountain: string) {
     await pressTab(page, 'Mountains');
     await page.getByRole('textbox', { name: 'Search by name or province' }).fill(mountain);
     await page.getByRole('button', { name: new RegExp(`^${mountain} `) }).click();
@@ -18,7 +19,7 @@ export async function openMountain(page, mountain) {
 
 /** From any tab to the new trip's Trip Detail. `day` is a calendar label in the current month. */
 export async function planTrip(
-    page,
+    page: Page,
     { mountain = 'Prau', route = '', day = 'Saturday, 10 July' } = {},
 ) {
     await openMountain(page, mountain);
@@ -32,7 +33,7 @@ export async function planTrip(
 }
 
 /** From Trip Detail back to Trip Detail. */
-export async function passGearCheck(page, itemNames = SIX_ESSENTIALS) {
+export async function passGearCheck(page: Page, itemNames = SIX_ESSENTIALS) {
     await pressButton(page, /Gear Check$/);
     for (const name of itemNames) {
         await page.getByRole('checkbox', { name }).click();
@@ -41,7 +42,10 @@ export async function passGearCheck(page, itemNames = SIX_ESSENTIALS) {
 }
 
 /** On Health Check: answers every question as a healthy hiker would. */
-export async function answerHealthQuestions(page, { hasCertificate }) {
+export async function answerHealthQuestions(
+    page: Page,
+    { hasCertificate }: { hasCertificate: boolean },
+) {
     const answers = [
         /chest pain.* No/,
         /fainted.* No/,
@@ -56,7 +60,7 @@ export async function answerHealthQuestions(page, { hasCertificate }) {
 }
 
 /** From Trip Detail back to Trip Detail. */
-export async function passHealthCheck(page, { hasCertificate = true } = {}) {
+export async function passHealthCheck(page: Page, { hasCertificate = true } = {}) {
     await pressButton(page, /Health Check$/);
     await answerHealthQuestions(page, { hasCertificate });
     await pressButton(page, 'See my result');
