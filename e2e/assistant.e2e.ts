@@ -48,3 +48,14 @@ test('the input and Send stay in view with five lines above a keyboard', async (
     await expect(getChatInput(page)).toBeInViewport({ ratio: 1 });
     await expect(getButton(page, 'Send')).toBeInViewport({ ratio: 1 });
 });
+
+test('an answer taller than the screen is shown from its first line', async ({ page }) => {
+    const reply = { text: 'A line.\n'.repeat(80), links: [], intent: 'hiking' };
+    await page.route('**/chat', (route) => route.fulfill({ json: reply }));
+    await openAssistant(page);
+
+    await askQuestion(page, 'How hard is Rinjani?');
+
+    const getAnswerTop = async () => (await page.getByText('A line.').boundingBox()).y;
+    await expect.poll(getAnswerTop).toBeGreaterThan(0);
+});

@@ -6,7 +6,7 @@ const FOLLOW_UP_PATTERN = /^(and|what about|how about)\b|\b(there|it|them|sana|s
 const OVERVIEW_HEADING = 'Overview';
 const MAX_QUOTE_COUNT = 2;
 /** A second passage is quoted only if the answer stays this short. */
-const MAX_COMBINED_LENGTH = 650;
+const MAX_COMBINED_LENGTH = 500;
 
 /** Returns the links that the last question is about, best first. */
 function findSubjects(turns: ChatTurn[]): ContentLink[] {
