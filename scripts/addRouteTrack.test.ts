@@ -40,7 +40,7 @@ describe('content:track', () => {
     it('leaves the routes unchanged for a track that misses a checkpoint', () => {
         expect(runScript(buildGpx([climb.slice(20)]), ['--credit', 'Sari'])).toEqual({
             status: 1,
-            stderr: expect.stringContaining('Start (2,000 m)'),
+            stderr: expect.stringContaining('Trailhead (2,000 m)'),
             route: overviewRoute,
         });
     });

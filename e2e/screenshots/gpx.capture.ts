@@ -1,10 +1,12 @@
 import { test } from '@playwright/test';
-import { getMountain } from '../../core/src/content';
+import { encodeRoute, getMountain } from '@puncak/core';
 import {
     buildGpx,
     buildPoint,
     buildSegment,
+    buildSummitClimb,
     formatWaypoint,
+    importSegments,
     wrapGpx,
 } from '../../core/src/gpx/test/gpxFixtures';
 import { chooseFile, importFile } from '../support/gpx';
@@ -69,6 +71,20 @@ test('no elevation, on another mountain', async ({ page }) => {
     await pressButton(page, 'Add to Merbabu instead');
     await pressButton(page, 'Save route');
     await captureState(page, 'gpx-gain-error');
+});
+
+test('storage limit', async ({ page }) => {
+    const { route } = importSegments([buildSummitClimb('lawu')], 'lawu');
+    const data = { ...encodeRoute(route), credit: 'x'.repeat(3_000_000) };
+    await page.addInitScript(
+        (value) => localStorage.setItem('route/draft', value),
+        JSON.stringify({ version: 1, data }),
+    );
+    await openPreview(page);
+    await openMountain(page, 'Merbabu');
+    await importFile(page, thereAndBackFile);
+    await getButton(page, 'No room to save').waitFor();
+    await captureState(page, 'gpx-storage-limit');
 });
 
 test('no file, a refused file and progress', async ({ page }) => {

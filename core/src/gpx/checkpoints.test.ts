@@ -24,7 +24,7 @@ function importNames(waypoints: [name: string, offset: Offset][]): string[] {
 describe('checkpoints of an imported route', () => {
     it('are the start and the end when there are no waypoints', () => {
         expect(importCheckpoints([])).toMatchObject([
-            { name: 'Start', kind: 'trailhead', distanceKm: 0, elevationM: 1000 },
+            { name: 'Trailhead', kind: 'trailhead', distanceKm: 0, elevationM: 1000 },
             { name: 'End of track', kind: 'landmark', distanceKm: 2, elevationM: 1400 },
         ]);
     });
@@ -44,7 +44,7 @@ describe('checkpoints of an imported route', () => {
     });
 
     it('omit a waypoint more than 100 m from the line', () => {
-        expect(importNames([['Warung', [120, 500]]])).toEqual(['Start', 'End of track']);
+        expect(importNames([['Warung', [120, 500]]])).toEqual(['Trailhead', 'End of track']);
     });
 
     it('are in walking order, with the ends named by their waypoints', () => {
@@ -65,7 +65,7 @@ describe('checkpoints of an imported route', () => {
             ['Water', [0, 1500]],
         ]);
 
-        expect(names).toEqual(['Start', 'Water', 'Water (2)', 'End of track']);
+        expect(names).toEqual(['Trailhead', 'Water', 'Water (2)', 'End of track']);
     });
 
     it.each([
@@ -77,6 +77,15 @@ describe('checkpoints of an imported route', () => {
         ['Signpost', 'landmark'],
     ])('give the waypoint "%s" the kind %s', (name, expectedKind) => {
         expect(importCheckpoints([[name, [0, 500]]])[1]!.kind).toBe(expectedKind);
+    });
+
+    it('keep their own elevation on a line that has none', () => {
+        const header = formatWaypoint('Pos 9', buildPoint([0, 500, 3020]));
+        const { route } = importGpx(
+            buildGpx([buildProfileSegment([null, null], 2000)], { header }),
+        );
+
+        expect(route.checkpoints.map(({ elevationM }) => elevationM)).toEqual([null, 3020, null]);
     });
 
     it('are the bundled checkpoints on the line when the file has no waypoints', () => {

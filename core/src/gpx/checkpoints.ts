@@ -22,9 +22,15 @@ const KIND_PATTERNS: [CheckpointKind, RegExp][] = [
     ['water', /\b(mata air|sumber air|water source|spring)\b/i],
 ];
 
-type Landmark = Omit<Checkpoint, 'elevationM' | 'distanceKm'>;
+type Landmark = Omit<Checkpoint, 'distanceKm'>;
+type EndLandmark = Omit<Landmark, 'lat' | 'lon'>;
 
-function toLandmarks({ name, type, lat, lon }: Waypoint): Landmark[] {
+const UNKNOWN_FEATURES = { elevationM: null, hasWater: null };
+const DEFAULT_START: EndLandmark = { name: 'Trailhead', kind: 'trailhead', ...UNKNOWN_FEATURES };
+const DEFAULT_END: EndLandmark = { name: 'End of track', kind: 'landmark', ...UNKNOWN_FEATURES };
+const DEFAULT_SUMMIT: EndLandmark = { name: 'Summit', kind: 'summit', ...UNKNOWN_FEATURES };
+
+function toLandmarks({ name, type, lat, lon, elevationM }: Waypoint): Landmark[] {
     if (name === null) {
         return [];
     }
@@ -32,16 +38,27 @@ function toLandmarks({ name, type, lat, lon }: Waypoint): Landmark[] {
         CHECKPOINT_KINDS.find((candidate) => candidate === type) ??
         KIND_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ??
         'landmark';
-    return [{ name: truncateCharacters(name, MAX_NAME_LENGTH), kind, lat, lon, hasWater: null }];
+    return [
+        {
+            name: truncateCharacters(name, MAX_NAME_LENGTH),
+            kind,
+            lat,
+            lon,
+            // Planners write 0 for a waypoint without elevation.
+            elevationM: elevationM === 0 ? null : elevationM,
+            hasWater: null,
+        },
+    ];
 }
 
 function createCheckpoint(landmark: Landmark, sample: TrackSample): Checkpoint {
+    const elevationM = sample.elevationM ?? landmark.elevationM;
     return {
         name: landmark.name,
         kind: landmark.kind,
         lat: roundDegrees(landmark.lat),
         lon: roundDegrees(landmark.lon),
-        elevationM: sample.elevationM === null ? null : Math.round(sample.elevationM),
+        elevationM: elevationM === null ? null : Math.round(elevationM),
         distanceKm: roundToKilometers(sample.distanceM),
         hasWater: landmark.hasWater,
     };
@@ -83,11 +100,8 @@ function numberRepeatedNames(checkpoints: Checkpoint[]): Checkpoint[] {
     });
 }
 
-function createEndCheckpoint(sample: TrackSample, name: string, kind: CheckpointKind): Checkpoint {
-    return createCheckpoint(
-        { name, kind, lat: sample.lat, lon: sample.lon, hasWater: null },
-        sample,
-    );
+function createEndCheckpoint(landmark: EndLandmark, sample: TrackSample): Checkpoint {
+    return createCheckpoint({ ...landmark, lat: sample.lat, lon: sample.lon }, sample);
 }
 
 function addEnds(located: Checkpoint[], samples: TrackSample[], endsAtSummit: boolean) {
@@ -100,11 +114,11 @@ function addEnds(located: Checkpoint[], samples: TrackSample[], endsAtSummit: bo
             ? middle.pop()
             : undefined;
     return [
-        createEndCheckpoint(start, first?.name ?? 'Start', first?.kind ?? 'trailhead'),
+        createEndCheckpoint(first ?? DEFAULT_START, start),
         ...middle,
         endsAtSummit
-            ? createEndCheckpoint(end, last?.name ?? 'Summit', 'summit')
-            : createEndCheckpoint(end, last?.name ?? 'End of track', last?.kind ?? 'landmark'),
+            ? createEndCheckpoint({ ...(last ?? DEFAULT_SUMMIT), kind: 'summit' }, end)
+            : createEndCheckpoint(last ?? DEFAULT_END, end),
     ];
 }
 

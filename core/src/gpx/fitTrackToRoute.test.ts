@@ -40,7 +40,7 @@ describe('fitTrackToRoute', () => {
     });
 
     it('refuses a track that misses a checkpoint', () => {
-        expect(() => fitOffsets(TRAIL.slice(1))).toThrow('"test-route": Start (1,005 m)');
+        expect(() => fitOffsets(TRAIL.slice(1))).toThrow('"test-route": Trailhead (1,005 m)');
     });
 
     it('refuses a track with a side trip', () => {

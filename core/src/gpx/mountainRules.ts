@@ -9,6 +9,13 @@ import {
 
 const REQUIREMENTS_BY_STRICTNESS: PermitRequirement[] = ['required', 'reported', 'recommended'];
 
+const CERTIFICATE_NOTES: Record<PermitRequirement, string> = {
+    required: 'This mountain requires a health certificate.',
+    reported: 'This mountain is reported to require a health certificate.',
+    recommended: 'A health certificate is recommended on this mountain.',
+    unknown: 'Ask whether you need a health certificate.',
+};
+
 /** The part of an imported route that comes from the file and the hiker. */
 export type ImportedRouteFields = Pick<
     Route,
@@ -37,6 +44,7 @@ export function applyMountainRules(fields: ImportedRouteFields): ImportedRoute {
     const { mountainId, checkpoints } = fields;
     const mountain = getMountain(mountainId);
     const bundledRoutes = getBundledRoutes(mountainId);
+    const healthCertificate = findStrictest(bundledRoutes.map((route) => route.healthCertificate));
     const limitNames = getAccessLimits(mountainId).map(({ name }) => name);
     const crossedLimit = checkpoints.slice(1, -1).find(({ name }) => limitNames.includes(name));
     return {
@@ -44,8 +52,8 @@ export function applyMountainRules(fields: ImportedRouteFields): ImportedRoute {
         trailheadName: checkpoints[0]?.name ?? mountain.name,
         estMinutes: null,
         difficulty: null,
-        permitNote: `A GPX file does not show whether a trail is open or permitted. Confirm with ${mountain.authority}.`,
-        healthCertificate: findStrictest(bundledRoutes.map((route) => route.healthCertificate)),
+        permitNote: `A GPX file does not show whether a trail is open or permitted. Confirm with ${mountain.authority}. ${CERTIFICATE_NOTES[healthCertificate]}`,
+        healthCertificate,
         guide: findStrictest(bundledRoutes.map((route) => route.guide)),
         reportedAccessLimit: crossedLimit?.name ?? null,
         note:

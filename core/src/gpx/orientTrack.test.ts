@@ -88,6 +88,18 @@ describe('orientTrack', () => {
         });
     });
 
+    it('cuts a recording of many laps at the end of the first ascent', () => {
+        const laps = Array<Offset[]>(1000).fill([...ASCENT, ...reverse(ASCENT)]);
+
+        expect(summarize(laps.flat())).toMatchObject(wholeAscent);
+    });
+
+    it('skips a point that was recorded without a position', () => {
+        const segment = [{ lat: 0, lon: 0, elevationM: null }, ...buildSegment(ASCENT)];
+
+        expect(summarizeSegment(segment)).toMatchObject(wholeAscent);
+    });
+
     it('keeps a traverse that ends below its start', () => {
         expect(summarize([...ASCENT, [0, 6000, 800]])).toEqual({
             lengthM: 6000,

@@ -15,6 +15,7 @@ const MAX_CLOSING_FRACTION = 0.15;
 const MIN_RETURN_M = 200;
 const MIN_RETURN_FRACTION = 0.2;
 const MIN_DESCENT_M = 30;
+const MAX_CURL_COUNT = 6;
 
 export interface OrientedTrack {
     /** One way, uphill. Either every sample has an elevation or none has. */
@@ -44,15 +45,21 @@ export function findHighestSample(samples: TrackSample[]): TrackSample {
  * turned between the two passes, so the search continues there.
  */
 function findTurningPoint(samples: TrackSample[], farthest: TrackSample): TrackSample {
-    const passFlags = samples.map(
-        (sample) => measureDistanceM(farthest, sample) <= SAME_SPOT_RADIUS_M,
-    );
-    const between = samples.slice(passFlags.indexOf(true), passFlags.lastIndexOf(true) + 1);
-    const next = findFarthestSample(between, farthest);
-    const isFurtherOn = measureDistanceM(farthest, next) > 2 * SAME_SPOT_RADIUS_M;
-    return isFurtherOn && between.length < samples.length
-        ? findTurningPoint(between, next)
-        : farthest;
+    let candidate = farthest;
+    let between = samples;
+    for (let curlCount = 0; curlCount < MAX_CURL_COUNT; curlCount += 1) {
+        const passFlags = between.map(
+            (sample) => measureDistanceM(candidate, sample) <= SAME_SPOT_RADIUS_M,
+        );
+        between = between.slice(passFlags.indexOf(true), passFlags.lastIndexOf(true) + 1);
+        const next = findFarthestSample(between, candidate);
+        if (measureDistanceM(candidate, next) <= 2 * SAME_SPOT_RADIUS_M) {
+            return candidate;
+        }
+        candidate = next;
+    }
+    // The recording repeats laps, so no pass is a better turning point than the farthest.
+    return farthest;
 }
 
 /** The way out of a track that comes back, or null for a one-way track. */
@@ -84,6 +91,11 @@ function isDescent(samples: TrackSample[], summit: Coordinate): boolean {
     return dropM > Math.max(MIN_DESCENT_M, climbM);
 }
 
+/** Some devices write 0, 0 until they have a position. */
+function hasPositionFix({ lat, lon }: Coordinate): boolean {
+    return lat !== 0 || lon !== 0;
+}
+
 function assertRouteLength(samples: TrackSample[]): void {
     if ((samples.at(-1)?.distanceM ?? 0) < MIN_TRACK_LENGTH_M) {
         throw new GpxError('tooShort');
@@ -92,7 +104,9 @@ function assertRouteLength(samples: TrackSample[]): void {
 
 /** Turns a recording into a one-way ascent. Throws a `GpxError` when it has no usable line. */
 export function orientTrack(segments: TrackSegment[], summit: Coordinate): OrientedTrack {
-    const lines = segments.filter((segment) => segment.length > 1);
+    const lines = segments
+        .map((segment) => segment.filter(hasPositionFix))
+        .filter((segment) => segment.length > 1);
     if (lines.length === 0) {
         throw new GpxError('noLine');
     }

@@ -38,6 +38,12 @@ describe('createRouteDraft', () => {
         expect(draft.notices).toEqual(['traverse']);
     });
 
+    it('raises a notice for a track over 40 km', () => {
+        expect(importSegments([buildProfileSegment([100, 2000], 41_000)]).notices).toEqual([
+            'long',
+        ]);
+    });
+
     it('reaches the summit when the line continues past it', () => {
         const climb = buildSummitClimb();
         const beyondSummit = buildPoint([0, 500, 3600], climb.at(-1));
@@ -115,6 +121,12 @@ describe("the mountain's rules on an imported route", () => {
         const { route } = importSegments([buildSummitClimb('raung')], 'raung');
 
         expect(route.healthCertificate).toBe('reported');
+    });
+
+    it('states a required certificate in the permit note', () => {
+        const { route } = importSegments([buildSummitClimb('rinjani')]);
+
+        expect(route.permitNote).toContain('This mountain requires a health certificate.');
     });
 
     it('states an access limit in the note, also for a line that avoids it', () => {

@@ -18,8 +18,10 @@ const NEIGHBOR_DISTANCE_M = 2000;
 /** Beyond this distance from the summit, a line is not on the mountain. */
 const FAR_DISTANCE_M = 10_000;
 const MIN_TRAVERSE_DROP_M = 200;
+/** More than twice the longest bundled route. */
+const MAX_USUAL_LENGTH_M = 40_000;
 
-export type ImportNotice = 'cut' | 'reversed' | 'gaps' | 'traverse';
+export type ImportNotice = 'cut' | 'reversed' | 'gaps' | 'traverse' | 'long';
 
 export interface MountainMismatch {
     /** From the line to the summit of the selected mountain. */
@@ -94,6 +96,7 @@ export function createRouteDraft(
         ['reversed', isReversed],
         ['gaps', route.track.breakIndexes.length > 0],
         ['traverse', isTraverse(samples)],
+        ['long', end.distanceM > MAX_USUAL_LENGTH_M],
     ];
     return {
         route,

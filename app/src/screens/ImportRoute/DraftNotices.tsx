@@ -7,7 +7,7 @@ const NOTICES: Record<ImportNotice, ComponentProps<typeof Notice>> = {
         icon: 'content-cut',
         tone: 'success',
         title: 'Cut at the turning point',
-        message: 'The recording goes there and back. The route keeps one way.',
+        message: 'The recording goes there and back, so the route keeps only one direction.',
     },
     reversed: {
         icon: 'swap-vertical',
@@ -26,6 +26,13 @@ const NOTICES: Record<ImportNotice, ComponentProps<typeof Notice>> = {
         tone: 'warning',
         title: 'Continues past its highest point',
         message: 'Distance and time cover the whole line, including the way down.',
+    },
+    long: {
+        icon: 'map-marker-distance',
+        tone: 'warning',
+        title: 'Unusually long for one climb',
+        message:
+            'The file may include a drive or several hikes. Check the line before you save it.',
     },
 };
 

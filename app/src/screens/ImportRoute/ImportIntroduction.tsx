@@ -22,7 +22,7 @@ export function ImportIntroduction() {
                 />
                 <ListRow
                     title="Works offline"
-                    subtitle="The route stays on this phone and is never uploaded."
+                    subtitle="The route is stored only on this phone."
                     leading={<IconTile icon="wifi-off" />}
                 />
             </ListCard>

@@ -117,7 +117,7 @@ describe('saving', () => {
 
     it('stores the gain that the hiker entered', async () => {
         const services = await renderImport(buildFile(climbWithoutElevation));
-        await typeText('Total climb (m)', '850');
+        await typeText('Total climb in metres', '850');
         await pressButton('Save route');
 
         expect(await readStoredRoutes(services)).toMatchObject([{ gainM: 850 }]);

@@ -26,7 +26,7 @@ export function ImportRouteScreen({ route }: StackScreenProps<'ImportRoute'>) {
     );
 
     return (
-        <Screen header={<ScreenHeader title={`New route on ${mountain.name}`} />} footer={footer}>
+        <Screen header={<ScreenHeader title={`Add to ${mountain.name}`} />} footer={footer}>
             {state.status === 'idle' && <ImportIntroduction />}
             {state.status === 'reading' && <ImportProgress {...state} />}
             {state.status === 'failed' && <ImportFailure {...state} />}

@@ -24,8 +24,8 @@ export function MismatchNotice({ mountain, mismatch, onChangeMountain }: Mismatc
         >
             {isOnNearestMountain && (
                 <Button
-                    isCompact
-                    variant="neutral"
+                    variant="text"
+                    trailingIcon="arrow-right"
                     label={`Add to ${nearestMountain.name} instead`}
                     onPress={() => onChangeMountain(nearestMountain.id)}
                 />

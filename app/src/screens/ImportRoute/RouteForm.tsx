@@ -67,7 +67,7 @@ export function RouteForm({ draft, onChangeMountain }: RouteFormProps) {
     return (
         <Screen
             scrollRef={scrollRef}
-            header={<ScreenHeader title={`New route on ${mountain.name}`} />}
+            header={<ScreenHeader title={`Add to ${mountain.name}`} />}
             footer={
                 <Button
                     label={sizeError ? 'No room to save' : 'Save route'}
@@ -91,7 +91,7 @@ export function RouteForm({ draft, onChangeMountain }: RouteFormProps) {
                 {!hasElevation && (
                     <>
                         <TextField
-                            label="Total climb (m)"
+                            label="Total climb in metres"
                             value={gainText}
                             error={status === 'invalid' ? gainError : null}
                             inputMode="numeric"
