@@ -7,7 +7,7 @@ import { captureState } from './captureState';
 const NIGHT_TIME = new Date('2027-07-10T02:00:00+08:00');
 const TIME_AFTER_36_HOURS = new Date(TEST_TIME.getTime() + 36 * 3_600_000);
 
-const getTrailsHeading = (page) => page.getByRole('heading', { name: 'Trails' });
+const getCardText = (page) => getVisibleText(page, /^(Updated|Weather unavailable)/);
 
 async function openItinerary(page, trip) {
     await planTrip(page, trip);
@@ -26,21 +26,21 @@ test('weather card', async ({ page }) => {
     await captureState(page, 'weather-offline', getButton(page, 'Retry'));
     await openPreview(page, {}, NIGHT_TIME);
     await openMountain(page, 'Rinjani');
-    await captureState(page, 'weather-night', getTrailsHeading(page));
+    await captureState(page, 'weather-night', getCardText(page));
 });
 
 for (const weather of ['storm', 'unknown', 'error']) {
     test(`weather card with weather=${weather}`, async ({ page }) => {
         await openPreview(page, { weather }, new Date('2027-07-07T14:00:00+08:00'));
         await openMountain(page, 'Rinjani');
-        await captureState(page, `weather-${weather}`, getTrailsHeading(page));
+        await captureState(page, `weather-${weather}`, getCardText(page));
     });
 }
 
 test('weather card while loading', async ({ page }) => {
     await openPreview(page, { weather: 'slow' });
     await openMountain(page, 'Rinjani');
-    await captureState(page, 'weather-loading', getTrailsHeading(page));
+    await captureState(page, 'weather-loading', page.getByRole('heading', { name: 'Trails' }));
 });
 
 test('trip forecast for a day hike', async ({ page }) => {
