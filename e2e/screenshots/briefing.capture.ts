@@ -28,6 +28,8 @@ test('briefing of three days in a storm', async ({ page }) => {
     await captureState(page, 'itinerary-facts', getVisibleText(page, 'Good to know'));
     await pressButton(page, /^Overnight stops/);
     await captureState(page, 'itinerary-nights');
+    await page.reload();
+    await captureState(page, 'home-warnings', getButton(page, /^Thunderstorm/));
 });
 
 test('briefing of a route with an access limit, offline', async ({ page }) => {
@@ -38,6 +40,4 @@ test('briefing of a route with an access limit, offline', async ({ page }) => {
     await captureState(page, 'itinerary-access-limit');
     await pressButton(page, 'Plan the full route');
     await captureState(page, 'itinerary-access-dialog');
-    await page.reload();
-    await captureState(page, 'home-warnings');
 });

@@ -17,3 +17,4 @@ export * from './warnings/listWarnings';
 export { listNeededGear } from './warnings/neededGear';
 export type { NeededGear } from './warnings/neededGear';
 export type { TripWarning, WarningKind, WarningSeverity, WarningTarget } from './warnings/types';
+export { isForecastWarning } from './warnings/weatherRules';

@@ -1,7 +1,8 @@
 import type { Route, Trip } from '@puncak/core';
-import { formatCount } from '@puncak/core';
+import { formatCount, isForecastWarning } from '@puncak/core';
 import { useNavigation } from '@react-navigation/native';
 import { WarningRow } from '../../components/WarningRow/WarningRow';
+import { WeatherAttribution } from '../../components/WeatherAttribution/WeatherAttribution';
 import { useTripBriefing } from '../../hooks/useTripBriefing';
 
 /** The most severe warning, and how many follow it on Trip Detail. */
@@ -13,14 +14,17 @@ export function WarningSummary({ trip, route }: { trip: Trip; route: Route }) {
     }
 
     return (
-        <WarningRow
-            warning={firstWarning}
-            detail={
-                otherWarnings.length > 0
-                    ? `And ${formatCount(otherWarnings.length, 'more thing')} to check`
-                    : firstWarning.detail
-            }
-            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
-        />
+        <>
+            <WarningRow
+                warning={firstWarning}
+                detail={
+                    otherWarnings.length > 0
+                        ? `And ${formatCount(otherWarnings.length, 'more thing')} to check`
+                        : firstWarning.detail
+                }
+                onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+            />
+            {isForecastWarning(firstWarning) && <WeatherAttribution />}
+        </>
     );
 }

@@ -1,7 +1,7 @@
 import { findGearItem } from '../../content';
 import { formatCount, formatMeters } from '../../text';
 import { formatDuration } from '../../time';
-import { formatTemperature, summarizeForecast } from '../../weather';
+import { summarizeForecast } from '../../weather';
 import type { WarningContext, WarningRule } from './types';
 
 const COLD_FEELS_LIKE_C = 10;
@@ -19,7 +19,7 @@ function getColdReason({ itinerary, forecastHours }: GearContext): string | null
     const { minFeelsLikeC } = summarizeForecast(forecastHours ?? []);
     const { elevationM } = itinerary.top.checkpoint;
     if (minFeelsLikeC !== null && minFeelsLikeC <= COLD_FEELS_LIKE_C) {
-        return `Feels like ${formatTemperature(minFeelsLikeC)} at the summit`;
+        return 'Cold at the summit';
     }
     if (itinerary.nights.length > 0 || itinerary.days.some((day) => day.darkMinutes > 0)) {
         return 'Cold after dark';

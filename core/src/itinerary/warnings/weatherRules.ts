@@ -7,7 +7,7 @@ import {
     summarizeForecast,
 } from '../../weather';
 import type { HourlyForecast } from '../../weather';
-import type { WarningContext, WarningRule, WarningTarget } from './types';
+import type { TripWarning, WarningContext, WarningKind, WarningRule, WarningTarget } from './types';
 
 const STRONG_WIND_KMH = 40;
 const DANGEROUS_WIND_KMH = 55;
@@ -16,6 +16,7 @@ const DANGEROUS_GUST_KMH = 65;
 const HEAVY_RAIN_MM_PER_HOUR = 5;
 const FREEZING_C = 0;
 
+const FORECAST_KINDS: WarningKind[] = ['thunderstorm', 'strongWind', 'heavyRain', 'freezing'];
 const WEATHER_TOPIC: WarningTarget = { type: 'topic', topicId: 'weather-and-lightning' };
 
 /** Formats the first hour that satisfies `predicate` as "Sat 14:00"; null when none does. */
@@ -112,3 +113,8 @@ export const checkMissingForecast: WarningRule = ({ forecastHours }) => {
         target: { type: 'itinerary' },
     };
 };
+
+/** True for a warning that quotes the forecast, whose licence requires an attribution beside it. */
+export function isForecastWarning({ kind }: TripWarning): boolean {
+    return FORECAST_KINDS.includes(kind);
+}

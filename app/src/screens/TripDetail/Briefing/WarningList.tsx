@@ -1,10 +1,12 @@
 import type { Trip, TripWarning, WarningTarget } from '@puncak/core';
+import { isForecastWarning } from '@puncak/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { Text } from '../../../components/Text/Text';
 import { WarningRow } from '../../../components/WarningRow/WarningRow';
+import { WeatherAttribution } from '../../../components/WeatherAttribution/WeatherAttribution';
 import { useOpenContent } from '../../../hooks/useOpenContent';
 import { useServices } from '../../../providers/ServicesProvider';
 import { styles } from './style';
@@ -60,6 +62,7 @@ export function WarningList({ trip, warnings, onEditPlan }: WarningListProps) {
                         {`The link did not open. Visit ${failedUrl}`}
                     </Text>
                 )}
+                {warnings.some(isForecastWarning) && <WeatherAttribution />}
             </View>
         </>
     );
