@@ -29,7 +29,15 @@ test('briefing of three days in a storm', async ({ page }) => {
     await pressButton(page, /^Overnight stops/);
     await captureState(page, 'itinerary-nights');
     await page.reload();
-    await captureState(page, 'home-warnings', getButton(page, /^Thunderstorm/));
+    await captureState(page, 'home-warnings', getButton(page, /^Storms/));
+});
+
+test('briefing of a trip beyond the forecast range', async ({ page }) => {
+    await openPreview(page);
+    await planTrip(page, { mountain: 'Ciremai', day: 'Saturday, 31 July' });
+    await captureState(page, 'briefing-forecast-not-open', getButton(page, 'Itinerary'));
+    await pressButton(page, /^6 items not ticked/);
+    await captureState(page, 'gear-check-needed');
 });
 
 test('briefing of a route with an access limit, offline', async ({ page }) => {

@@ -1,9 +1,9 @@
-import { formatCount, formatMeters } from '../text';
+import { formatCount } from '../text';
 import { formatClockTime, formatDuration, MINUTE_MS } from '../time';
 import { buildItinerary } from './buildItinerary';
 import { resetPlan, setStartMinute } from './editSchedule';
 import { getElement } from './getElement';
-import { getPermittedNightCount, MAX_SLEEP_ELEVATION_M } from './overnightSites';
+import { getPermittedNightCount } from './overnightSites';
 import { MAX_DAY_WALKING_MINUTES } from './proposeNights';
 import type { TripSchedule } from './tripSchedule';
 import type { Itinerary, ItineraryInput } from './types';
@@ -69,7 +69,7 @@ const detectLongDay: ProblemDetector = ({ days }) => {
         kind: 'longDay',
         severity: 'caution',
         title: `${formatDuration(walkingMinutes)} of walking in one day`,
-        detail: `More than ${MAX_DAY_WALKING_MINUTES / 60} hours is a very long day. Where a night can shorten it, sleep at or below ${formatMeters(MAX_SLEEP_ELEVATION_M)}.`,
+        detail: 'That is a very long day. Start early, and keep to the turnaround.',
         fix: null,
     };
 };

@@ -1,5 +1,5 @@
-import { isCamp } from './overnightSites';
 import type { Checkpoint } from '../content';
+import { isCamp } from './overnightSites';
 import type { Itinerary, ItineraryDay, TimedWaypoint } from './types';
 
 export type TimelineEventKind =

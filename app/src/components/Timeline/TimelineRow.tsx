@@ -1,11 +1,14 @@
 import type { TimelineEvent } from '@puncak/core';
 import { formatClockTime, formatDate, toCalendarDate } from '@puncak/core';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconLabel } from '../IconLabel/IconLabel';
 import { IconTile } from '../IconTile/IconTile';
 import { Text } from '../Text/Text';
 import { describeEvent } from './describeEvent';
 import { NODE_SIZE, useStyles } from './style';
+
+const TIME_WIDTH = 42;
+const MAX_TIME_FONT_SCALE = 1.3;
 
 interface TimelineRowProps {
     event: TimelineEvent;
@@ -18,16 +21,22 @@ interface TimelineRowProps {
 export function TimelineRow(props: TimelineRowProps) {
     const { event, utcOffsetMinutes, hasWeekday, isFirst, isLast } = props;
     const styles = useStyles();
+    // Digits differ in width, so only a shared column width keeps the connector straight.
+    const minWidth = TIME_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
     const { node, label, notes, trailingText } = describeEvent(event);
 
     return (
         <View accessible role="listitem" style={styles.row}>
-            <View style={styles.time}>
-                <Text variant="secondary" weight="bold" maxFontSizeMultiplier={1.3}>
+            <View style={[styles.time, { minWidth }]}>
+                <Text variant="secondary" weight="bold" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
                     {formatClockTime(event.timestamp, utcOffsetMinutes)}
                 </Text>
                 {hasWeekday && (
-                    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+                    <Text
+                        variant="caption"
+                        color="textSecondary"
+                        maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+                    >
                         {formatDate(toCalendarDate(event.timestamp, utcOffsetMinutes), 'weekday')}
                     </Text>
                 )}

@@ -20,7 +20,7 @@ const EVENT_STYLES: Record<TimelineEventKind, EventStyle> = {
     checkpoint: { node: null },
     top: { node: { icon: 'flag', tone: 'action' } },
     descentStart: { node: { icon: 'arrow-bottom-right', tone: 'success' }, text: 'Start down' },
-    night: { node: { icon: 'tent', tone: 'success' }, text: 'Night at' },
+    night: { node: { icon: 'tent', tone: 'success' }, text: 'Camp at' },
     finish: { node: { icon: 'check-bold', tone: 'action' }, text: 'Back at' },
     sunrise: { node: { icon: 'weather-sunset-up', tone: 'warning' }, text: 'Sunrise' },
     sunset: { node: { icon: 'weather-sunset-down', tone: 'neutral' }, text: 'Sunset' },

@@ -1,27 +1,13 @@
 import type { ItineraryDay } from '@puncak/core';
 import { formatDayAndTime, getStartMinute, setStartMinute } from '@puncak/core';
-import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { Sheet } from '../../components/Modal/Sheet';
-import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
-import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
-import { styles } from './style';
+import { NumberGrid } from './NumberGrid';
 import type { ScheduleEditorProps } from './types';
 
-const HOURS_PER_ROW = 6;
 const MINUTE_STEP = 15;
-
-function buildOptions(count: number, getValue: (index: number) => number) {
-    return Array.from({ length: count }, (_, index) => {
-        const value = getValue(index);
-        return { label: String(value).padStart(2, '0'), value };
-    });
-}
-
-const HOUR_ROWS = Array.from({ length: 24 / HOURS_PER_ROW }, (_, rowIndex) =>
-    buildOptions(HOURS_PER_ROW, (index) => rowIndex * HOURS_PER_ROW + index),
-);
-const MINUTE_OPTIONS = buildOptions(60 / MINUTE_STEP, (index) => index * MINUTE_STEP);
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MINUTES = Array.from({ length: 60 / MINUTE_STEP }, (_, index) => index * MINUTE_STEP);
 
 interface StartTimeSheetProps extends ScheduleEditorProps {
     day: ItineraryDay;
@@ -51,22 +37,17 @@ export function StartTimeSheet(props: StartTimeSheetProps) {
             onClose={onClose}
             footer={<Button label="Done" onPress={onClose} />}
         >
-            <SectionHeader title="Hour" variant="overline" />
-            <View style={styles.hourGrid}>
-                {HOUR_ROWS.map((options, rowIndex) => (
-                    <SegmentedControl
-                        key={rowIndex}
-                        label="Hour"
-                        options={options}
-                        value={hour}
-                        onChange={(nextHour) => setTime(nextHour, minute)}
-                    />
-                ))}
-            </View>
-            <SectionHeader title="Minute" variant="overline" />
-            <SegmentedControl
+            <NumberGrid
+                label="Hour"
+                options={HOURS}
+                columnCount={6}
+                value={hour}
+                onChange={(nextHour) => setTime(nextHour, minute)}
+            />
+            <NumberGrid
                 label="Minute"
-                options={MINUTE_OPTIONS}
+                options={MINUTES}
+                columnCount={MINUTES.length}
                 value={minute}
                 onChange={(nextMinute) => setTime(hour, nextMinute)}
             />

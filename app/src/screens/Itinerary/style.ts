@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../../theme';
+import { createStyleHook, radii, spacing, TOUCH_TARGET } from '../../theme';
 
 const splitRow = {
     flexDirection: 'row',
@@ -16,7 +16,23 @@ export const styles = StyleSheet.create({
     paceRow: { ...splitRow, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
     dayHeader: splitRow,
     timelineSection: { gap: spacing.xs },
-    hourGrid: { gap: spacing.xs },
     // Cancels the rows' padding, so that their text aligns with the sheet's title.
     siteList: { marginHorizontal: -spacing.md },
 });
+
+export const useGridStyles = createStyleHook((colors) => ({
+    grid: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        borderRadius: radii.card,
+        backgroundColor: colors.surfaceMuted,
+    },
+    cell: {
+        minHeight: TOUCH_TARGET,
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.card,
+    },
+    selected: { backgroundColor: colors.selection },
+}));

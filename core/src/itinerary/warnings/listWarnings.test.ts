@@ -152,9 +152,7 @@ it('orders the warnings by severity', () => {
 it("states the first stormy hour in the mountain's time zone", () => {
     const hour = { timestamp: Date.parse('2027-07-10T04:00Z'), weatherCode: 95 };
 
-    expect(listWarnings(buildContext(withHour(hour)))[0]!.title).toBe(
-        'Thunderstorm from Sat 11:00',
-    );
+    expect(listWarnings(buildContext(withHour(hour)))[0]!.title).toBe('Storms from Sat 11:00');
 });
 
 it('links a raised alert level to the official status page', () => {

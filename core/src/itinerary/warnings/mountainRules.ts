@@ -77,7 +77,7 @@ export const checkVolcanoAlert: WarningRule = ({ mountain: { lastKnownAlertLevel
         kind: 'volcanoAlert',
         severity: alert.level > RAISED_ALERT_LEVEL ? 'danger' : 'caution',
         title: `Volcano alert level ${alert.level} of 4`,
-        detail: `Reported on ${formatDate(alert.asOf, 'withYear')}. Check today's level and exclusion zone on MAGMA Indonesia.`,
+        detail: `Reported on ${formatDate(alert.asOf, 'withYear')}. Check today’s level and exclusion zone on MAGMA Indonesia.`,
         target: { type: 'website', url: VOLCANO_STATUS_URL },
     };
 };

@@ -1,4 +1,6 @@
 import { buildHour } from '../../weather/test/builders';
+import { buildItinerary } from '../buildItinerary';
+import { buildImportedInput } from '../test/itineraryBuilders';
 import { buildContext } from '../test/warningBuilders';
 import type { ContextOptions } from '../test/warningBuilders';
 import { checkMissingGear, listNeededGear } from './neededGear';
@@ -23,6 +25,12 @@ it.each<[string, string, ContextOptions]>([
     ['sleeping-bag', 'for a night', { routeId: 'rinjani-senaru' }],
 ])('needs %s %s', (itemId, _, options) => {
     expect(listItemIds({ ...WARM_LOW_HIKE, ...options })).toContain(itemId);
+});
+
+it('needs insulated-jacket when the elevation of the top is unknown', () => {
+    const itinerary = buildItinerary(buildImportedInput({ distanceKm: 8 }));
+
+    expect(listNeededGear({ itinerary, forecastHours: null })[0]!.itemId).toBe('insulated-jacket');
 });
 
 it('gives the reason for a single missing item', () => {

@@ -24,9 +24,10 @@ function getColdReason({ itinerary, forecastHours }: GearContext): string | null
     if (itinerary.nights.length > 0 || itinerary.days.some((day) => day.darkMinutes > 0)) {
         return 'Cold after dark';
     }
-    return elevationM !== null && elevationM >= COLD_ELEVATION_M
-        ? `Cold at ${formatMeters(elevationM)}`
-        : null;
+    if (elevationM === null) {
+        return 'Summits can be cold';
+    }
+    return elevationM >= COLD_ELEVATION_M ? `Cold at ${formatMeters(elevationM)}` : null;
 }
 
 /** The catalogue items that this plan depends on, whether ticked or not. */

@@ -40,8 +40,8 @@ export const checkThunderstorm: WarningRule = (context) => {
     return {
         kind: 'thunderstorm',
         severity: 'danger',
-        title: `Thunderstorm from ${time}`,
-        detail: 'Be off the summit and ridges before then, or change the date.',
+        title: `Storms from ${time}`,
+        detail: 'Thunderstorms are forecast. Be off the ridges by then, or change the date.',
         target: WEATHER_TOPIC,
     };
 };

@@ -41,6 +41,13 @@ describe('Before you go', () => {
         expect(screen.getByText(/The forecast opens on Thursday, 5 August/)).toBeOnTheScreen();
     });
 
+    it('says that there is no forecast once the planned times have passed', async () => {
+        const schedule = { pace: 'steady', isSunriseArrival: true } as const;
+        await renderTripDetail(buildReadyTrip({ date: '2027-07-07', schedule }));
+
+        expect(screen.getByText(/times have passed, so it has no forecast/)).toBeOnTheScreen();
+    });
+
     it('opens Gear Check with the missing headlamp marked', async () => {
         const gear = buildGear(SIX_ESSENTIAL_IDS.map((id) => (id === 'headlamp' ? 'whistle' : id)));
         const schedule = { pace: 'steady', isSunriseArrival: true } as const;
@@ -72,7 +79,7 @@ describe('Before you go', () => {
     it('is summarised on Home by its most severe warning', async () => {
         await renderApp({ trips: [buildReadyTrip()], ...createWeatherOptions('storm') });
 
-        expect(screen.getByText('Thunderstorm from Sat 10:00')).toBeOnTheScreen();
+        expect(screen.getByText('Storms from Sat 10:00')).toBeOnTheScreen();
     });
 });
 

@@ -26,6 +26,12 @@ export function Briefing({ trip, route, onEditPlan }: BriefingProps) {
                     label={`No weather yet. The forecast opens on ${formatDate(forecast.openingDate, 'long')}.`}
                 />
             )}
+            {forecast.status === 'ended' && (
+                <IconLabel
+                    icon="weather-cloudy-clock"
+                    label="This plan’s times have passed, so it has no forecast."
+                />
+            )}
         </>
     );
 }

@@ -62,8 +62,8 @@ export function WarningList({ trip, warnings, onEditPlan }: WarningListProps) {
                         {`The link did not open. Visit ${failedUrl}`}
                     </Text>
                 )}
-                {warnings.some(isForecastWarning) && <WeatherAttribution />}
             </View>
+            {warnings.some(isForecastWarning) && <WeatherAttribution />}
         </>
     );
 }
