@@ -139,6 +139,15 @@ it('has no warning for a prepared hiker on an easy route in good weather', () =>
     expect(listKinds({})).toEqual([]);
 });
 
+it('reports an unresolved closure of any trail for an imported route', () => {
+    const context = buildContext({ routeId: 'ungaran-perantunan' });
+    const route = { ...context.route, id: 'imported-1', difficulty: null };
+
+    expect(listWarnings({ ...context, route }).map(({ kind }) => kind)).toEqual([
+        'unresolvedClosure',
+    ]);
+});
+
 it('orders the warnings by severity', () => {
     const forecastHours = [buildHour({ windGustKmh: 65, feelsLikeC: null })];
 

@@ -41,7 +41,9 @@ export const checkSeason: WarningRule = (context) => {
 };
 
 export const checkUnresolvedClosure: WarningRule = ({ mountain: { unresolvedClosure }, route }) => {
-    if (!unresolvedClosure?.routeIds.includes(route.id)) {
+    // An imported line can follow any trail, so every closure on its mountain applies.
+    const isImported = route.difficulty === null;
+    if (!unresolvedClosure || !(isImported || unresolvedClosure.routeIds.includes(route.id))) {
         return null;
     }
     return {

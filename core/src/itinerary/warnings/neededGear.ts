@@ -39,7 +39,7 @@ export function listNeededGear(context: GearContext): NeededGear[] {
     const reasonsByItemId = {
         headlamp: darkMinutes > 0 ? `${formatDuration(darkMinutes)} in the dark` : nightReason,
         'insulated-jacket': getColdReason(context),
-        'rain-jacket': 'Rain can come in any season',
+        'rain-jacket': 'Rain in any season',
         'water-bottle': `Carry up to ${waterLiters} L`,
         tent: nightReason,
         'sleeping-bag': nightReason,

@@ -23,7 +23,7 @@ export function Briefing({ trip, route, onEditPlan }: BriefingProps) {
             {forecast.status === 'notOpen' && (
                 <IconLabel
                     icon="weather-cloudy-clock"
-                    label={`No weather yet. The forecast opens on ${formatDate(forecast.openingDate, 'long')}.`}
+                    label={`The forecast opens on ${formatDate(forecast.openingDate, 'long')}.`}
                 />
             )}
             {forecast.status === 'ended' && (
