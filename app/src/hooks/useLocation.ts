@@ -29,12 +29,12 @@ export function useLocation() {
 
     useFocusEffect(
         useCallback(() => {
-            if (!isAllowed) {
+            if (!isLocationAllowed(status)) {
                 return undefined;
             }
             void readPosition();
             return location.watchPosition(setPosition);
-        }, [isAllowed, location, readPosition]),
+        }, [status, location, readPosition]),
     );
 
     async function requestPosition(): Promise<LocationResult> {

@@ -2,13 +2,13 @@ import { routes } from '@puncak/core';
 import { ThemeProvider } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { buildRouteWithGap, getBundledRoute } from '../../../../core/src/route/test/routeBuilders';
-import { mapCommands } from '../../../test/reactNativeMapsMock';
 import {
     finishLoadingGoogleMap,
     getDrawnRouteLines,
     getVisibleMarkers,
     layOut,
-} from '../../screens/Map/test/mapHelpers';
+} from '../../../test/mapHelpers';
+import { mapCommands } from '../../../test/reactNativeMapsMock';
 import { lightColors, lightTheme } from '../../theme';
 import { GoogleRouteMap } from './GoogleRouteMap';
 
@@ -91,6 +91,17 @@ describe('GoogleRouteMap', () => {
             { latitude: expect.closeTo(-8.4117, 5), longitude: expect.closeTo(116.44265, 5) },
             { latitude: expect.closeTo(-8.34006, 5), longitude: expect.closeTo(116.50095, 5) },
         ]);
+    });
+
+    it('leaves half of a small uncovered area for the fit', async () => {
+        await renderReadyMap();
+
+        layOut('google-map', { width: 360, height: 440 });
+
+        expect(mapCommands.fitToCoordinates.mock.lastCall[1].edgePadding).toMatchObject({
+            top: 25,
+            bottom: 25,
+        });
     });
 
     it('keeps the same native children across all bundled routes', async () => {

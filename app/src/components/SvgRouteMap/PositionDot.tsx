@@ -9,32 +9,39 @@ const MIN_ACCURACY_RADIUS = 22;
 /** A larger circle covers the whole screen anyway. */
 const MAX_ACCURACY_RADIUS = 1000;
 
-export function PositionDot({ position, camera }: { position: Position; camera: MapCamera }) {
+interface PositionProps {
+    position: Position;
+    camera: MapCamera;
+}
+
+export function AccuracyCircle({ position, camera }: PositionProps) {
     const styles = useStyles();
-    const point = projectToScreen(position, camera);
     const accuracyPx = (position.accuracyM ?? 0) / camera.metersPerPixel;
-    const accuracyRadius = clamp(accuracyPx, MIN_ACCURACY_RADIUS, MAX_ACCURACY_RADIUS);
+    const radius = clamp(accuracyPx, MIN_ACCURACY_RADIUS, MAX_ACCURACY_RADIUS);
 
     return (
-        <View style={styles.layer}>
-            <View style={[styles.accuracy, getCircleStyle(point, accuracyRadius)]} />
-            <View
-                accessible
-                role="img"
-                aria-label="Your position"
-                style={[styles.pin, styles.position, getCircleStyle(point, DOT_RADIUS)]}
-            />
-        </View>
+        <View
+            style={[styles.accuracy, getCircleStyle(projectToScreen(position, camera), radius)]}
+        />
+    );
+}
+
+export function PositionDot({ position, camera }: PositionProps) {
+    const styles = useStyles();
+    const circleStyle = getCircleStyle(projectToScreen(position, camera), DOT_RADIUS);
+
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label="Your position"
+            style={[styles.pin, styles.position, circleStyle]}
+        />
     );
 }
 
 export function CursorDot({ point }: { point: Point }) {
     const styles = useStyles();
 
-    return (
-        <View
-            testID="map-cursor"
-            style={[styles.pin, styles.cursor, getCircleStyle(point, DOT_RADIUS)]}
-        />
-    );
+    return <View style={[styles.pin, styles.cursor, getCircleStyle(point, DOT_RADIUS)]} />;
 }

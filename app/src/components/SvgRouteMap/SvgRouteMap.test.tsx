@@ -11,13 +11,11 @@ import { SvgRouteMap } from './SvgRouteMap';
 const POS_2 = /^Pos 2 Tengengean/;
 const position = { lat: -8.36473, lon: 116.46574, accuracyM: 8, altitudeM: null, timestamp: 0 };
 
-async function renderMap(props = {}) {
-    const ref = createRef();
-    render(
+function createMap(props = {}) {
+    return (
         <GestureHandlerRootView>
             <ThemeProvider value={lightTheme}>
                 <SvgRouteMap
-                    ref={ref}
                     route={getBundledRoute('rinjani-sembalun')}
                     otherRoutes={[]}
                     position={null}
@@ -26,8 +24,13 @@ async function renderMap(props = {}) {
                     {...props}
                 />
             </ThemeProvider>
-        </GestureHandlerRootView>,
+        </GestureHandlerRootView>
     );
+}
+
+async function renderMap(props = {}) {
+    const ref = createRef();
+    render(createMap({ ref, ...props }));
     fireEvent(screen.getByTestId('svg-map'), 'layout', {
         nativeEvent: { layout: { width: 390, height: 760 } },
     });
@@ -133,6 +136,17 @@ describe('SvgRouteMap', () => {
         panRight(50);
 
         act(() => map.fitRoute());
+
+        expect(getCenter(POS_2)).toEqual(fittedCenter);
+    });
+
+    it('fits a route again after another route was shown', async () => {
+        await renderMap();
+        const fittedCenter = getCenter(POS_2);
+        panRight(50);
+
+        screen.rerender(createMap({ route: getBundledRoute('prau-dieng') }));
+        screen.rerender(createMap());
 
         expect(getCenter(POS_2)).toEqual(fittedCenter);
     });

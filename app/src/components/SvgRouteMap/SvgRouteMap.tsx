@@ -1,9 +1,10 @@
 import type { MapCamera, MapPin, Point, Rect, Size } from '@puncak/core';
 import { getMapPins, projectToScreen } from '@puncak/core';
-import { useImperativeHandle, useMemo, useState } from 'react';
+import { useImperativeHandle, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useResettingState } from '../../hooks/useResettingState';
 import { spacing, TOUCH_TARGET } from '../../theme';
 import { CONTROL_STRIP_HEIGHT } from '../RouteMap/layout';
 import type { RouteMapProps } from '../RouteMap/types';
@@ -12,8 +13,11 @@ import { MapBackground } from './MapBackground';
 import { MapDrawing } from './MapDrawing';
 import { MapScale } from './MapScale';
 import { PinCallout } from './PinCallout';
-import { CursorDot, PositionDot } from './PositionDot';
+import { AccuracyCircle, CursorDot, PositionDot } from './PositionDot';
 import { useMapCamera } from './useMapCamera';
+
+/** On a small screen the expanded panel covers the route instead of shrinking it further. */
+const MIN_FRAME_HEIGHT = 100;
 
 function findPinAt(point: Point, pins: MapPin[], camera: MapCamera): MapPin | null {
     const distances = pins.map((pin) => {
@@ -26,11 +30,12 @@ function findPinAt(point: Point, pins: MapPin[], camera: MapCamera): MapPin | nu
 }
 
 function getUncoveredRect({ width, height }: Size, padding: RouteMapProps['padding']): Rect {
+    const coveredHeight = padding.top + padding.bottom + CONTROL_STRIP_HEIGHT + 2 * spacing.sm;
     return {
         x: spacing.sm,
         y: padding.top + spacing.sm,
         width: width - 2 * spacing.sm,
-        height: height - padding.top - padding.bottom - CONTROL_STRIP_HEIGHT - 2 * spacing.sm,
+        height: Math.max(MIN_FRAME_HEIGHT, height - coveredHeight),
     };
 }
 
@@ -39,7 +44,7 @@ function InteractiveMap(props: RouteMapProps & { size: Size }) {
     const pins = useMemo(() => getMapPins(route), [route]);
     const uncoveredRect = useMemo(() => getUncoveredRect(size, padding), [size, padding]);
     const { camera, moveCamera, fitRoute, centerOn } = useMapCamera(route, uncoveredRect);
-    const [selectedPin, setSelectedPin] = useState<MapPin | null>(null);
+    const [selectedPin, setSelectedPin] = useResettingState<MapPin>(route.id);
     const gesture = createMapGesture({
         onMove: moveCamera,
         onTap: (point) => setSelectedPin(findPinAt(point, pins, camera)),
@@ -50,6 +55,7 @@ function InteractiveMap(props: RouteMapProps & { size: Size }) {
     return (
         <GestureDetector gesture={gesture}>
             <View collapsable={false} style={StyleSheet.absoluteFill}>
+                {position && <AccuracyCircle position={position} camera={camera} />}
                 <MapDrawing
                     route={route}
                     otherRoutes={otherRoutes}
@@ -78,7 +84,7 @@ export function SvgRouteMap(props: RouteMapProps) {
 
     return (
         <MapBackground style={StyleSheet.absoluteFill} onLayout={handleLayout}>
-            {size && <InteractiveMap key={props.route.id} {...props} size={size} />}
+            {size && <InteractiveMap {...props} size={size} />}
         </MapBackground>
     );
 }

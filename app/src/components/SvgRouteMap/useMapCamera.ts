@@ -1,14 +1,15 @@
 import type { Coordinate, MapCamera, Rect, Route } from '@puncak/core';
 import { fitCamera, getRectCenter, getRouteBounds, panCamera } from '@puncak/core';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useResettingState } from '../../hooks/useResettingState';
 
 /** Room for the end pins and their labels around the fitted route. */
 const FIT_MARGIN = { x: 36, y: 44 };
 
-/** A camera that fits `route` in `frame` until it is moved. */
+/** A camera that fits `route` in `frame` until it is moved, and again when the route changes. */
 export function useMapCamera(route: Route, frame: Rect) {
     // Its anchor is relative to the frame's center, so the view follows a resized panel.
-    const [relativeCamera, setRelativeCamera] = useState<MapCamera | null>(null);
+    const [relativeCamera, setRelativeCamera] = useResettingState<MapCamera>(route.id);
     const camera = useMemo(
         () =>
             relativeCamera

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { openGoogleMap, openLoadingGoogleMap, openSvgMap } from '../../../test/mapHelpers';
 import { advanceTime, pressTab } from '../../../test/renderApp';
-import { openGoogleMap, openLoadingGoogleMap, openSvgMap } from './test/mapHelpers';
 
 const UNAVAILABLE_NOTICE = 'Terrain unavailable. Showing the route only';
 

@@ -37,8 +37,7 @@ export function MapControls({ mapRef, route, location }: MapControlsProps) {
         if (location.position) {
             mapRef.current?.centerOn(location.position);
         }
-        const newResult = await location.requestPosition();
-        setIsSearching(false);
+        const newResult = await location.requestPosition().finally(() => setIsSearching(false));
         setResult(newResult);
         if (newResult.position) {
             mapRef.current?.centerOn(newResult.position);

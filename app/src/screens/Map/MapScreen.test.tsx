@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { getBundledRoute } from '../../../../core/src/route/test/routeBuilders';
 import { buildTrip } from '../../../test/buildTrip';
-import { mapCommands } from '../../../test/reactNativeMapsMock';
-import { pressButton, pressTab, restartApp, typeText } from '../../../test/renderApp';
 import {
     chooseRoute,
     createServicesWithLocation,
     getDrawnRouteLines,
     getVisibleMarkers,
     openGoogleMap,
-} from './test/mapHelpers';
+} from '../../../test/mapHelpers';
+import { mapCommands } from '../../../test/reactNativeMapsMock';
+import { pressButton, pressTab, restartApp, typeText } from '../../../test/renderApp';
 
 function getShownRouteName(): string {
     return screen

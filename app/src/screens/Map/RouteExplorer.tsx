@@ -1,11 +1,12 @@
 import { createRouteLocator } from '@puncak/core';
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../components/IconButton/BackButton';
 import { SosButton } from '../../components/IconButton/SosButton';
 import type { RouteMapHandle } from '../../components/RouteMap/types';
 import { useLocation } from '../../hooks/useLocation';
+import { useResettingState } from '../../hooks/useResettingState';
 import { spacing } from '../../theme';
 import { AdaptiveMap } from './AdaptiveMap';
 import { MapControls } from './MapControls';
@@ -30,21 +31,21 @@ export function RouteExplorer({
     const insets = useSafeAreaInsets();
     const mapRef = useRef<RouteMapHandle>(null);
     const [route, showRoute] = useShownRoute(preferredRouteId);
+    // The menu closes and the panel updates first; the map is drawn in the following render.
+    const mapRoute = useDeferredValue(route);
     const location = useLocation();
     const [panelHeight, setPanelHeight] = useState(0);
-    const [selection, setSelection] = useState<{ routeId: string; distanceKm: number } | null>(
-        null,
-    );
+    const [cursorKm, setCursorKm] = useResettingState<number>(route.id);
 
     const locatePoint = useMemo(() => createRouteLocator(route), [route]);
-    const cursor = selection?.routeId === route.id ? locatePoint(selection.distanceKm) : null;
+    const cursor = cursorKm === null ? null : locatePoint(cursorKm);
     const headerTop = insets.top + spacing.md;
 
     return (
         <View style={styles.screen}>
             <AdaptiveMap
                 ref={mapRef}
-                route={route}
+                route={mapRoute}
                 position={location.position}
                 cursor={cursor}
                 paddingTop={headerTop + HEADER_HEIGHT}
@@ -64,7 +65,7 @@ export function RouteExplorer({
                 <RoutePanel
                     route={route}
                     cursor={cursor}
-                    onCursorChange={(distanceKm) => setSelection({ routeId: route.id, distanceKm })}
+                    onCursorChange={setCursorKm}
                     bottomInset={bottomInset}
                     onHeightChange={setPanelHeight}
                 />

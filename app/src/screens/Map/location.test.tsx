@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createTestServices } from '../../../test/createTestServices';
+import { chooseRoute, createServicesWithLocation, openGoogleMap } from '../../../test/mapHelpers';
 import { mapCommands } from '../../../test/reactNativeMapsMock';
 import { advanceTime, pressButton, pressTab } from '../../../test/renderApp';
-import { chooseRoute, createServicesWithLocation, openGoogleMap } from './test/mapHelpers';
 
 const CENTER_BUTTON = 'Centre on my position';
 

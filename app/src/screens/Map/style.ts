@@ -46,6 +46,8 @@ export const useStyles = createStyleHook((colors) => ({
         flexDirection: 'row',
         gap: spacing.sm,
         padding: spacing.md,
+        borderWidth: 1,
+        borderColor: colors.divider,
         borderRadius: radii.imageCard,
         backgroundColor: colors.surface,
         boxShadow: RAISED_SHADOW,

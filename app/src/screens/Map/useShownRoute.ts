@@ -1,6 +1,7 @@
 import type { Route } from '@puncak/core';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
+import { useResettingState } from '../../hooks/useResettingState';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { routeViewed, selectLastViewedRouteId } from '../../store/map/map.slice';
 import { selectRoute } from '../../store/routes.selectors';
@@ -16,15 +17,11 @@ export function useShownRoute(
     preferredRouteId: string | undefined,
 ): [Route, (routeId: string) => void] {
     const dispatch = useAppDispatch();
-    const [choice, setChoice] = useState<{ routeId: string; overriddenRouteId: string } | null>(
-        null,
-    );
     // A choice expires when preferredRouteId changes, such as when an earlier trip is planned.
-    const chosenRouteId =
-        choice?.overriddenRouteId === preferredRouteId ? choice?.routeId : undefined;
+    const [chosenRouteId, setChosenRouteId] = useResettingState<string>(preferredRouteId);
     const route = useAppSelector(
         (state) =>
-            selectRoute(state, chosenRouteId) ??
+            selectRoute(state, chosenRouteId ?? undefined) ??
             selectRoute(state, preferredRouteId) ??
             selectRoute(state, selectLastViewedRouteId(state)) ??
             selectRoute(state, DEFAULT_ROUTE_ID),
@@ -42,9 +39,10 @@ export function useShownRoute(
     const showRoute = useCallback(
         (routeId: string) => {
             dispatch(routeViewed(routeId));
-            setChoice(preferredRouteId ? { routeId, overriddenRouteId: preferredRouteId } : null);
+            // Without a preferred route, the map follows the last viewed route of any screen.
+            setChosenRouteId(preferredRouteId ? routeId : null);
         },
-        [dispatch, preferredRouteId],
+        [dispatch, preferredRouteId, setChosenRouteId],
     );
 
     return [route, showRoute];

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { createServicesWithLocation } from '../../../test/mapHelpers';
 import { pressButton, renderApp } from '../../../test/renderApp';
-import { createServicesWithLocation } from '../Map/test/mapHelpers';
 
 async function openSettings(scenario: string) {
     const services = await renderApp({ services: createServicesWithLocation(scenario) });

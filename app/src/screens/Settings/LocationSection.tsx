@@ -46,7 +46,7 @@ export function LocationSection() {
     return (
         <Card>
             <SectionHeader
-                title="Location"
+                title="Permission"
                 trailing={<Badge label={label} tone={tone} icon="map-marker" />}
             />
             <Text color="textSecondary">{text}</Text>

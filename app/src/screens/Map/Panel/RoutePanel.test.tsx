@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildRouteWithGap } from '../../../../../core/src/route/test/routeBuilders';
+import { chooseRoute, getVisibleMarkers, layOut, openGoogleMap } from '../../../../test/mapHelpers';
 import { advanceTime, pressButton } from '../../../../test/renderApp';
 import { routeImported } from '../../../store/importedRoutes/importedRoutes.slice';
 import { routeViewed } from '../../../store/map/map.slice';
-import { chooseRoute, getVisibleMarkers, layOut, openGoogleMap } from '../test/mapHelpers';
 
 /** The plot inside a profile of this width is 1,401 px wide: 100 px per km of Sembalun. */
 const PROFILE_LAYOUT = { width: 1415, height: 90 };

@@ -1,16 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createFakeLocationService } from '../../../../../dev/services/fakeLocation';
-import { createTestServices } from '../../../../test/createTestServices';
-import {
-    advanceTime,
-    pressButton,
-    pressControl,
-    pressTab,
-    renderApp,
-    typeText,
-} from '../../../../test/renderApp';
-import { GoogleRouteMap } from '../../../components/GoogleRouteMap/GoogleRouteMap';
-import { lightColors } from '../../../theme';
+import { createFakeLocationService } from '../../dev/services/fakeLocation';
+import { createTestServices } from './createTestServices';
+import { advanceTime, pressButton, pressControl, pressTab, renderApp, typeText } from './renderApp';
+import { GoogleRouteMap } from '../src/components/GoogleRouteMap/GoogleRouteMap';
+import { lightColors } from '../src/theme';
 
 export function layOut(testId: string, layout = { width: 390, height: 760 }) {
     fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout } });
