@@ -46,8 +46,6 @@ beforeEach(() => {
     native.getLastKnownPositionAsync.mockResolvedValue(null);
 });
 
-afterEach(() => jest.useRealTimers());
-
 describe('getStatus', () => {
     it.each([
         [{ status: 'undetermined' }, 'undetermined'],
@@ -114,7 +112,6 @@ describe('getPosition', () => {
     });
 
     it('resolves to null after 30 s when the native call hangs', async () => {
-        jest.useFakeTimers();
         native.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
         const position = service.getPosition();
@@ -136,7 +133,7 @@ describe('watchPosition', () => {
         native.watchPositionAsync.mockResolvedValue({ remove });
 
         service.watchPosition(jest.fn())();
-        await new Promise((resolve) => setTimeout(resolve));
+        await jest.advanceTimersByTimeAsync(0);
 
         expect(remove).toHaveBeenCalledTimes(1);
     });
