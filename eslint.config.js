@@ -40,7 +40,7 @@ module.exports = defineConfig([
                 'error',
                 { allowInterfaces: 'with-single-extends' },
             ],
-            '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|webp)$'] }],
+            '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|webp)$'] }],
             'no-nested-ternary': 'error',
             // The compiler reports these faults, without parsing every dependency again.
             'import/namespace': 'off',

@@ -1,5 +1,6 @@
 import { searchContent } from '@puncak/core';
-import type { ChatTurn, ContentLink, Passage } from '@puncak/core';
+import type { ChatTurn, ContentLink } from '@puncak/core';
+import type { Passage } from '@puncak/core/server';
 import type { LanguageModel } from '../../api/src/language-model/language-model';
 
 const FOLLOW_UP_PATTERN = /^(and|what about|how about)\b|\b(there|it|them|sana|situ)\W*$/i;

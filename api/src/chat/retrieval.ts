@@ -1,5 +1,7 @@
-import { findPassages, searchContent } from '@puncak/core';
-import type { ChatTurn, Passage } from '@puncak/core';
+import { searchContent } from '@puncak/core';
+import { findPassages } from '@puncak/core/server';
+import type { ChatTurn } from '@puncak/core';
+import type { Passage } from '@puncak/core/server';
 
 const QUESTION_PASSAGE_COUNT = 5;
 const CONTEXT_PASSAGE_COUNT = 4;

@@ -1,4 +1,5 @@
-import type { ChatIntent, ChatTurn, Passage } from '@puncak/core';
+import type { ChatIntent, ChatTurn } from '@puncak/core';
+import type { Passage } from '@puncak/core/server';
 
 /** Injection token of the `LanguageModel`. */
 export const LANGUAGE_MODEL = Symbol('LanguageModel');

@@ -1,10 +1,18 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ColorName } from '../../theme';
 import { useColors } from '../../theme';
+import glyphs from './glyphs.json';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
-export const iconFont = MaterialCommunityIcons.font;
+// The ready-made MaterialCommunityIcons set would add the names of 7,000 unused icons to the bundle.
+const MaterialIcon = createIconSet(
+    glyphs,
+    'material-design-icons',
+    require('@mdi/font/fonts/materialdesignicons-webfont.ttf'),
+);
+
+export const iconFont = MaterialIcon.font;
 
 interface IconProps {
     name: IconName;
@@ -16,5 +24,5 @@ interface IconProps {
 export function Icon({ name, size = 20, color = 'text' }: IconProps) {
     const colors = useColors();
 
-    return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+    return <MaterialIcon aria-hidden name={name} size={size} color={colors[color]} />;
 }
