@@ -119,6 +119,15 @@ describe('"Delete all my data"', () => {
         expect(keyValues).toEqual({});
     });
 
+    it('deletes the copies of exported routes', async () => {
+        const { gpxFile } = await renderApp();
+        await gpxFile.shareFile({ name: 'route.gpx', text: '<gpx/>' });
+
+        await deleteAllData();
+
+        expect(gpxFile.sharedFiles).toEqual([]);
+    });
+
     it('leaves Home empty', async () => {
         await renderApp({ trips: [buildReadyTrip()] });
 

@@ -1,4 +1,7 @@
 import { DEFAULT_TRIP_SCHEDULE } from '@puncak/core';
+import { buildHealth } from '../../core/src/health/test/buildHealth';
+
+export { buildHealth };
 
 export const SIX_ESSENTIAL_IDS = [
     'backpack',
@@ -11,24 +14,6 @@ export const SIX_ESSENTIAL_IDS = [
 
 export function buildGear(checkedItemIds = SIX_ESSENTIAL_IDS) {
     return { checkedItemIds, customItems: [] };
-}
-
-export function buildHealth(overrides = {}) {
-    return {
-        answers: {
-            chestPain: false,
-            fainting: false,
-            breathlessAtRest: false,
-            recentIllness: false,
-            adequateSleep: true,
-            recentExercise: true,
-        },
-        hasCertificate: true,
-        conditions: [],
-        notes: '',
-        evaluatedAt: '2027-07-07T01:00:00.000Z',
-        ...overrides,
-    };
 }
 
 /** A new trip to Prau, three days after the test clock. */

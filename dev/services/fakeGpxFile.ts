@@ -38,6 +38,9 @@ export function createBrowserGpxFileService(): GpxFileService {
             link.click();
             URL.revokeObjectURL(link.href);
         },
+
+        // A download leaves no copy in the app.
+        deleteSharedFiles: () => {},
     };
 }
 
@@ -64,6 +67,9 @@ export function createFakeGpxFileService(): FakeGpxFileService {
         pickFile: async () => queuedFiles.shift() ?? null,
         async shareFile(file) {
             sharedFiles.push(file);
+        },
+        deleteSharedFiles() {
+            sharedFiles.length = 0;
         },
     };
 }

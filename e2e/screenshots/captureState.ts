@@ -6,22 +6,27 @@ const SETTLE_MS = 350;
 const VIEWPORTS = { small: { width: 360, height: 640 }, large: { width: 430, height: 932 } };
 
 /** The preview ignores the system text size, so this doubles each text up to its native limit. */
-function scaleText(maxScale) {
-    const maxScalesByFontSize = { 52: 1.2, 32: 1.3, 24: 1.5 };
-    const elements = [
-        ...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea'),
-    ];
-    const originals = elements
-        .filter((element) => !element.closest('[role="tab"]') && element.textContent !== 'SOS')
-        .map((element) => {
-            const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-            return { element, fontFamily, fontSize, lineHeight, cssText: element.style.cssText };
-        })
-        .filter(({ fontFamily }) => fontFamily.includes('DMSans'));
+function doubleTextSize() {
+    // react-native-web drops the limit's props, so they are read from the React tree.
+    function getScale(element) {
+        const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+        for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+            const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+            if (allowFontScaling === false || maxFontSizeMultiplier) {
+                return allowFontScaling === false ? 1 : maxFontSizeMultiplier;
+            }
+        }
+        return 2;
+    }
+
+    const elements = document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea');
+    const originals = [...elements].map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontSize, lineHeight, cssText: element.style.cssText };
+    });
     for (const { element, fontSize, lineHeight } of originals) {
-        const scale = Math.min(maxScalesByFontSize[parseFloat(fontSize)] ?? 2, maxScale);
-        element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-        element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+        element.style.fontSize = `${parseFloat(fontSize) * getScale(element)}px`;
+        element.style.lineHeight = `${parseFloat(lineHeight) * getScale(element)}px`;
     }
     return () => originals.forEach(({ element, cssText }) => (element.style.cssText = cssText));
 }
@@ -37,10 +42,9 @@ async function saveScreenshot(page, fileName, anchor) {
 
 /**
  * Saves the current state in both themes at both sizes, and once with 200% text, and checks its
- * accessibility. The locator `anchor` is scrolled to the centre for each image. `maxTextScale`
- * is for a screen whose text has a lower native limit.
+ * accessibility. The locator `anchor` is scrolled to the centre for each image.
  */
-export async function captureState(page, name, anchor = undefined, maxTextScale = 2) {
+export async function captureState(page, name, anchor = undefined) {
     for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         for (const [size, viewport] of Object.entries(VIEWPORTS)) {
@@ -52,7 +56,7 @@ export async function captureState(page, name, anchor = undefined, maxTextScale 
 
     await page.setViewportSize(VIEWPORTS.small);
     await page.waitForTimeout(SETTLE_MS);
-    const restoreTextSize = await page.evaluateHandle(scaleText, maxTextScale);
+    const restoreTextSize = await page.evaluateHandle(doubleTextSize);
     await saveScreenshot(page, `${name}.text200.small`, anchor);
     await restoreTextSize.evaluate((restore) => restore());
     await page.setViewportSize(VIEWPORTS.large);

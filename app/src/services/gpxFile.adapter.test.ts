@@ -8,6 +8,17 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
     Paths: { cache: 'file:///cache' },
+    Directory: function Directory(...parts) {
+        const uri = parts.join('/');
+        const listFiles = () => [...mockFiles.keys()].filter((key) => key.startsWith(uri));
+        return {
+            toString: () => uri,
+            get exists() {
+                return listFiles().length > 0;
+            },
+            delete: () => listFiles().forEach((key) => mockFiles.delete(key)),
+        };
+    },
     File: function File(...parts: string[]) {
         const uri = parts.join('/');
         return {
@@ -70,10 +81,19 @@ describe('createGpxFileService', () => {
     it('shares the text as a GPX file', async () => {
         await createGpxFileService().shareFile({ name: 'Prau.gpx', text: '<gpx></gpx>' });
 
-        expect(mockFiles.get('file:///cache/Prau.gpx')).toBe('<gpx></gpx>');
+        expect(mockFiles.get('file:///cache/shared-routes/Prau.gpx')).toBe('<gpx></gpx>');
         expect(shareAsync).toHaveBeenCalledWith(
-            'file:///cache/Prau.gpx',
+            'file:///cache/shared-routes/Prau.gpx',
             expect.objectContaining({ mimeType: 'application/gpx+xml' }),
         );
+    });
+
+    it('deletes the shared files and nothing else', async () => {
+        const service = createGpxFileService();
+        await service.shareFile({ name: 'Prau.gpx', text: '<gpx></gpx>' });
+
+        service.deleteSharedFiles();
+
+        expect([...mockFiles.keys()]).toEqual([COPY_URI]);
     });
 });

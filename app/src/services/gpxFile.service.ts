@@ -18,4 +18,6 @@ export interface GpxFileService {
     pickFile(): Promise<PickedFile | null>;
     /** Opens the system share sheet. */
     shareFile(file: TextFile): Promise<void>;
+    /** Deletes the app's copies of the files that it has shared. */
+    deleteSharedFiles(): void;
 }

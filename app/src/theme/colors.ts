@@ -10,7 +10,6 @@ const brandColors = {
     call: '#B42A56',
     onCall: '#FFFFFF',
     onImage: '#FFFFFF',
-    backdrop: '#0A1C22',
     routeLine: '#00B0FF',
     routeCasing: '#1C68D1',
 };
@@ -34,6 +33,7 @@ export const lightColors = {
     dangerBackground: '#FCE6EC',
     divider: '#DCE6E3',
     outline: '#74898D',
+    backdrop: '#0A1C22',
     selection: '#264653',
     onSelection: '#FFFFFF',
     shadow: 'rgba(38, 70, 83, 0.08)',
@@ -63,6 +63,7 @@ export const darkColors: Colors = {
     dangerBackground: '#45202F',
     divider: '#2A424B',
     outline: '#7B9498',
+    backdrop: '#000000',
     selection: '#78DBC8',
     onSelection: '#0B2A27',
     shadow: 'transparent',

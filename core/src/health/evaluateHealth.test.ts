@@ -1,21 +1,8 @@
 import { evaluateHealth, normalizeHealthInput, validateHealthNotes } from './evaluateHealth';
+import { buildHealth } from './test/buildHealth';
 
-function buildHealthInput({ answers = {}, ...overrides } = {}) {
-    return {
-        answers: {
-            chestPain: false,
-            fainting: false,
-            breathlessAtRest: false,
-            recentIllness: false,
-            adequateSleep: true,
-            recentExercise: true,
-            ...answers,
-        },
-        hasCertificate: false,
-        conditions: [],
-        notes: '',
-        ...overrides,
-    };
+function buildHealthInput(overrides = {}) {
+    return buildHealth({ hasCertificate: false, ...overrides });
 }
 
 describe.each([

@@ -1,7 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scrims } from '../../theme';
 import { BackButton } from '../IconButton/BackButton';
 import { LightStatusBar } from '../Screen/LightStatusBar';
 import { Text } from '../Text/Text';
@@ -27,11 +29,17 @@ export function HeroHeader({ title, isCollapsed, renderAction }: HeroHeaderProps
     return (
         <View style={[styles.header, { paddingTop: insets.top }]}>
             {!isCollapsed && <LightStatusBar />}
+            {!isCollapsed && <LinearGradient colors={scrims.heroTop} style={styles.scrim} />}
             <Animated.View style={[styles.headerBackground, fadeStyle]} />
             <View style={[styles.headerRow, { height: HEADER_HEIGHT }]}>
                 <BackButton variant={variant} />
                 {isCollapsed && (
-                    <Text variant="label" numberOfLines={1} style={styles.headerTitle}>
+                    <Text
+                        variant="label"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.4}
+                        style={styles.headerTitle}
+                    >
                         {title}
                     </Text>
                 )}

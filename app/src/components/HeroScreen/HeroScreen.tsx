@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -12,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { BAR_OVERLAP, scrims, spacing } from '../../theme';
+import { BAR_OVERLAP, spacing } from '../../theme';
 import { ContentImage } from '../ContentImage/ContentImage';
 import { Footer } from '../Screen/Footer';
 import { HEADER_HEIGHT, HeroHeader } from './HeroHeader';
@@ -73,7 +72,6 @@ export function HeroScreen({
                 <View style={[styles.hero, { height: heroHeight }]}>
                     <Animated.View style={parallaxStyle}>
                         <ContentImage imageUrl={imageUrl} style={{ height: heroHeight }} />
-                        <LinearGradient colors={scrims.heroTop} style={styles.scrim} />
                     </Animated.View>
                 </View>
                 <View style={[styles.content, { paddingBottom }, contentStyle]}>{children}</View>

@@ -6,7 +6,7 @@ export const HERO_OVERLAP = 60;
 export const useStyles = createStyleHook((colors) => ({
     screen: { flex: 1, backgroundColor: colors.background },
     hero: { overflow: 'hidden', backgroundColor: colors.primary },
-    scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 120 },
+    scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 120, pointerEvents: 'none' },
     content: { gap: spacing.md, marginTop: -HERO_OVERLAP, paddingHorizontal: GUTTER },
     header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
     headerBackground: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },

@@ -17,7 +17,13 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps) {
     return (
         <View style={styles.header}>
             <BackButton />
-            <Text role="heading" variant="label" numberOfLines={1} style={styles.centeredTitle}>
+            <Text
+                role="heading"
+                variant="label"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+                style={styles.centeredTitle}
+            >
                 {title}
             </Text>
             <View style={styles.headerAction}>{action}</View>

@@ -12,17 +12,23 @@ export function StatRow({ stats }: { stats: Stat[] }) {
     const styles = useStyles();
 
     return (
-        <View style={styles.row}>
-            {stats.map(({ label, value }, index) => (
-                <View key={label} accessible style={[styles.stat, index > 0 && styles.divided]}>
-                    <View style={styles.value}>
-                        {typeof value === 'string' ? <Text variant="section">{value}</Text> : value}
+        <View style={styles.clip}>
+            <View style={styles.row}>
+                {stats.map(({ label, value }) => (
+                    <View key={label} accessible style={styles.stat}>
+                        <View style={styles.value}>
+                            {typeof value === 'string' ? (
+                                <Text variant="section">{value}</Text>
+                            ) : (
+                                value
+                            )}
+                        </View>
+                        <Text variant="caption" weight="regular" color="textSecondary">
+                            {label}
+                        </Text>
                     </View>
-                    <Text variant="caption" weight="regular" color="textSecondary">
-                        {label}
-                    </Text>
-                </View>
-            ))}
+                ))}
+            </View>
         </View>
     );
 }

@@ -4,7 +4,7 @@ export const NODE_SIZE = 28;
 
 export const useStyles = createStyleHook((colors) => ({
     row: { minHeight: 38, flexDirection: 'row', gap: spacing.sm },
-    time: { justifyContent: 'center' },
+    time: { justifyContent: 'center', paddingVertical: 6 },
     track: { width: NODE_SIZE, alignItems: 'center' },
     connector: { flex: 1, width: 2, backgroundColor: colors.divider },
     hidden: { opacity: 0 },

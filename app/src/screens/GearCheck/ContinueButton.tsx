@@ -15,7 +15,12 @@ export function ContinueButton({ tripId }: { tripId: string }) {
 
     return (
         <>
-            <Text variant="secondary" color="textSecondary" style={styles.hint}>
+            <Text
+                variant="secondary"
+                color="textSecondary"
+                maxFontSizeMultiplier={1.3}
+                style={styles.hint}
+            >
                 {missingCount > 0
                     ? `Tick ${formatCount(missingCount, 'more essential')} to continue`
                     : 'Minimum reached. Pack the rest if you can.'}

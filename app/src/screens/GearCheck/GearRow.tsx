@@ -24,7 +24,7 @@ export function GearRow({ tripId, item, summary, neededReason, image, action }: 
     const { device } = useServices();
     const isChecked = useAppSelector((state) => selectIsItemChecked(state, tripId, item.id));
     const isMissing = neededReason !== undefined && !isChecked;
-    const description = neededReason ?? summary;
+    const description = neededReason ? `Needed · ${neededReason}` : summary;
 
     function handleToggle() {
         device.playHaptic('tick');

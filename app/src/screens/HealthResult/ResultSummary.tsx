@@ -40,7 +40,10 @@ export function ResultSummary({ result }: { result: HealthResult }) {
             </Text>
             <View aria-hidden style={styles.scale}>
                 {RESULT_ORDER.map((level) => (
-                    <View key={level} style={styles.scaleLevel}>
+                    <View
+                        key={level}
+                        style={[styles.scaleLevel, level === 'not_recommended' && styles.wideLevel]}
+                    >
                         <View
                             style={[
                                 styles.scaleBar,

@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     centered: { textAlign: 'center' },
     scale: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xl },
     scaleLevel: { flex: 1, gap: 6 },
+    wideLevel: { flex: 1.4 },
     scaleBar: { height: 6, borderRadius: radii.pill },
     inactiveBar: { opacity: 0.3 },
 });

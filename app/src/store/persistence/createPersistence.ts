@@ -8,13 +8,13 @@ import { saveStatusChanged, selectHasSaveError, unreadableRecordsFound } from '.
 export interface Persistence {
     /** Stores every unsaved change. A failure sets `hasSaveError` instead of rejecting. */
     saveChanges(): Promise<void>;
-    /** Empties storage and the state, then deletes the encryption key. Rejects on failure. */
+    /** Empties storage and the state, then deletes the key and exported files. Rejects on failure. */
     deleteAllData(): Promise<void>;
 }
 
 /** Loads the stored records into `store`, then stores each later change. */
 export async function createPersistence(store: AppStore, services: Services): Promise<Persistence> {
-    const { storage, encryption } = services;
+    const { storage, encryption, gpxFile } = services;
     const repositories = collections.map(
         (collection) => new CollectionRepository(collection, services),
     );
@@ -61,6 +61,7 @@ export async function createPersistence(store: AppStore, services: Services): Pr
         repositories.forEach((repository) => repository.reset());
         store.dispatch(allDataDeleted());
         await encryption.deleteKey();
+        gpxFile.deleteSharedFiles();
     }
 
     await restoreState();

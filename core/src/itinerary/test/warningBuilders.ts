@@ -1,5 +1,6 @@
 import { gearItems } from '../../content';
 import type { HealthAnswer } from '../../health';
+import { buildHealth } from '../../health/test/buildHealth';
 import type { Trip } from '../../trip';
 import { buildHour } from '../../weather/test/builders';
 import { buildItinerary } from '../buildItinerary';
@@ -18,29 +19,15 @@ export interface ContextOptions {
     forecastHours?: WarningContext['forecastHours'];
 }
 
-export function buildHealth(overrides: Partial<HealthAnswer> = {}): HealthAnswer {
-    return {
-        answers: {
-            chestPain: false,
-            fainting: false,
-            breathlessAtRest: false,
-            recentIllness: false,
-            adequateSleep: true,
-            recentExercise: true,
-        },
-        hasCertificate: true,
-        conditions: [],
-        notes: '',
-        evaluatedAt: new Date(NOW).toISOString(),
-        ...overrides,
-    };
+export function buildRecentHealth(overrides: Partial<HealthAnswer> = {}): HealthAnswer {
+    return buildHealth({ evaluatedAt: new Date(NOW).toISOString(), ...overrides });
 }
 
 /** Defaults to a fully prepared hiker on Prau in good weather, two days before the trip. */
 export function buildContext({
     routeId = 'prau-patak-banteng',
     uncheckedItemIds = [],
-    health = buildHealth(),
+    health = buildRecentHealth(),
     forecastHours = [buildHour()],
     ...options
 }: ContextOptions): WarningContext {

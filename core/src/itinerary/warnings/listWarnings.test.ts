@@ -2,13 +2,13 @@ import type { HealthAnswer } from '../../health';
 import { DAY_MS } from '../../time';
 import type { HourlyForecast } from '../../weather';
 import { buildHour } from '../../weather/test/builders';
-import { buildContext, buildHealth, NOW } from '../test/warningBuilders';
+import { buildContext, buildRecentHealth, NOW } from '../test/warningBuilders';
 import type { ContextOptions } from '../test/warningBuilders';
 import { listWarnings } from './listWarnings';
 import type { WarningKind } from './types';
 
 const withHour = (hour: Partial<HourlyForecast>) => ({ forecastHours: [buildHour(hour)] });
-const withHealth = (health: Partial<HealthAnswer>) => ({ health: buildHealth(health) });
+const withHealth = (health: Partial<HealthAnswer>) => ({ health: buildRecentHealth(health) });
 const withHealthAge = (ageDays: number) =>
     withHealth({ evaluatedAt: new Date(NOW - ageDays * DAY_MS).toISOString() });
 const withNight = (waypointIndex: number, checkpointName: string) => ({

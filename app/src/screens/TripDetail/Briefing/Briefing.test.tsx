@@ -56,7 +56,7 @@ describe('Before you go', () => {
         await pressButton(/^Headlamp not ticked/);
 
         expect(
-            screen.getByRole('checkbox', { name: 'Headlamp, 2:30 in the dark' }),
+            screen.getByRole('checkbox', { name: 'Headlamp, Needed · 2:30 in the dark' }),
         ).not.toBeChecked();
     });
 
