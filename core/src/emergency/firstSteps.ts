@@ -45,6 +45,7 @@ export const FIRST_STEPS = {
         steps: [
             'Bleeding: press hard on the wound and keep pressing.',
             'Life-threatening bleeding from a limb: tighten a tourniquet 5–8 cm above the wound, off the joint, until it stops. Note the time and never loosen it.',
+            'After a hard fall: keep them still and hold the head steady. Move them only to escape danger or keep them breathing.',
             'Cannot put weight on a leg: treat it as broken and get help.',
             'Snakebite: keep still, take off rings, splint the limb and carry them to hospital. Never cut, suck or tie it off.',
         ],
@@ -65,7 +66,7 @@ export const FIRST_STEPS = {
         title: 'Heat stroke',
         signs: 'Very hot and acting strangely',
         steps: [
-            'Cool them at once: put them in water, or soak and fan them.',
+            'Cool them at once: put them in water with the head held clear, or soak and fan them.',
             'Call rescue, even if they are still sweating.',
         ],
         topicId: 'heat-illness',
