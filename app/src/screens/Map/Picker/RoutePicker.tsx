@@ -1,6 +1,6 @@
 import type { Route } from '@puncak/core';
 import { getMountain } from '@puncak/core';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { ContentImage } from '../../../components/ContentImage/ContentImage';
 import { Icon } from '../../../components/Icon/Icon';
@@ -23,6 +23,8 @@ export const RoutePicker = memo(function RoutePicker({
 }: RoutePickerProps) {
     const styles = useStyles();
     const [isOpen, setIsOpen] = useState(false);
+    // The menu's rows are mounted after the tap has been painted.
+    const canMountMenu = useDeferredValue(isOpen);
     const mountain = getMountain(route.mountainId);
 
     function handleSelect(routeId: string) {
@@ -49,7 +51,7 @@ export const RoutePicker = memo(function RoutePicker({
                 </View>
                 <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="onPrimary" />
             </Touchable>
-            {isOpen && (
+            {isOpen && canMountMenu && (
                 <RouteMenu
                     selectedRoute={route}
                     top={menuTop}
