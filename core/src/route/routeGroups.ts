@@ -1,4 +1,4 @@
-import { searchMountains } from '../assistant';
+import { searchMountains } from '../assistant/searchMountains';
 import { getMountain, mountains, type Mountain, type Route } from '../content';
 
 export interface RouteGroup {
