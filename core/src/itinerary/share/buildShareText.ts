@@ -8,7 +8,7 @@ import type { Itinerary, ItineraryDay, ItineraryInput } from '../types';
 const OVERDUE_DELAY_MS = 3 * HOUR_MS;
 
 /** The time at which the hiker's contact should call search and rescue. */
-export function getOverdueTimestamp({ endTimestamp }: Itinerary): number {
+function getOverdueTimestamp({ endTimestamp }: Itinerary): number {
     return endTimestamp + OVERDUE_DELAY_MS;
 }
 
