@@ -1,9 +1,10 @@
-const ESM_PACKAGES = [
+const TRANSFORMED_PACKAGES = [
     '(jest-)?react-native',
     '@react-native',
     '@react-navigation',
     'expo',
     '@expo',
+    '@mdi/font',
     'immer',
     'react-redux',
     '@reduxjs/toolkit',
@@ -33,7 +34,7 @@ function createNativeProject(platform) {
         testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
         testPathIgnorePatterns: ['\\.http\\.test\\.ts$'],
         setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-        transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
+        transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     };
 }
 
