@@ -22,7 +22,6 @@ import {
 export interface MessageAnalysis {
     signs: PhraseMatch<Sign>[];
     cues: PhraseMatch<Cue>[];
-    subjects: PhraseMatch<Subject>[];
     tokens: Token[];
 }
 
@@ -47,23 +46,26 @@ function createLanguage(groups: PhraseGroup<unknown>[]): Language {
     };
 }
 
+const getSubjectGroups = createLazyGetter(listSubjectGroups);
+/** Separate from the other indexes, because emergency detection does not need it. */
+const getSubjectIndex = createLazyGetter(() => indexPhrases(getSubjectGroups()));
+
 const getIndexes = createLazyGetter(() => {
     const signGroups = listSignGroups();
     const cueGroups = listCueGroups();
-    const subjectGroups = listSubjectGroups();
+    const subjectGroups = getSubjectGroups();
     const exceptionGroup = { phrases: exceptionPhrases, meaning: null };
     return {
         language: createLanguage([...signGroups, ...cueGroups, ...subjectGroups, exceptionGroup]),
         signIndex: indexPhrases(signGroups),
         cueIndex: indexPhrases(cueGroups),
-        subjectIndex: indexPhrases(subjectGroups),
         exceptionIndex: indexPhrases([exceptionGroup]),
     };
 });
 
 /** Finds the vocabulary's phrases in `text`, less the signs and cues inside an exception. */
 export function analyzeMessage(text: string): MessageAnalysis {
-    const { language, signIndex, cueIndex, subjectIndex, exceptionIndex } = getIndexes();
+    const { language, signIndex, cueIndex, exceptionIndex } = getIndexes();
     const tokens = tokenize(language, text);
     const exceptions = findPhrases(exceptionIndex, tokens);
     const isLiteral = (match: PhraseMatch<unknown>) =>
@@ -71,7 +73,10 @@ export function analyzeMessage(text: string): MessageAnalysis {
     return {
         signs: findPhrases(signIndex, tokens).filter(isLiteral),
         cues: findPhrases(cueIndex, tokens).filter(isLiteral),
-        subjects: findPhrases(subjectIndex, tokens),
         tokens,
     };
+}
+
+export function findSubjects(tokens: Token[]): PhraseMatch<Subject>[] {
+    return findPhrases(getSubjectIndex(), tokens);
 }

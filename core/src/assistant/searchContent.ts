@@ -1,5 +1,5 @@
 import type { ContentLink } from '../content';
-import { analyzeMessage, type MessageAnalysis } from './analyzeMessage';
+import { analyzeMessage, findSubjects, type MessageAnalysis } from './analyzeMessage';
 import { isEmergency } from './detectEmergency';
 import {
     getBestPoints,
@@ -25,8 +25,8 @@ function createDefaultLink(topicId: string): ScoredLink {
     return { link: { type: 'topic', id: topicId }, points: SUBJECT_POINTS.weak };
 }
 
-function listSubjectEvidence(subjects: MessageAnalysis['subjects']): Evidence[] {
-    return subjects.map(({ meaning: { link, strength }, endIndex }) => ({
+function listSubjectEvidence(tokens: MessageAnalysis['tokens']): Evidence[] {
+    return findSubjects(tokens).map(({ meaning: { link, strength }, endIndex }) => ({
         link,
         points: SUBJECT_POINTS[strength],
         source: `word ${endIndex}`,
@@ -43,21 +43,21 @@ function listSignEvidence(signs: MessageAnalysis['signs']): Evidence[] {
 }
 
 /** Only topics that a sign points to, so that a rescue card never suggests gear or permits. */
-function findRescueLinks({ signs, subjects }: MessageAnalysis): ScoredLink[] {
+function findRescueLinks({ signs, tokens }: MessageAnalysis): ScoredLink[] {
     const topicIds = new Set([FIRST_AID_TOPIC_ID, ...signs.map(({ meaning }) => meaning.topicId)]);
     const links = selectBestLinks(
         rankLinks([
             ...listSignEvidence(signs),
-            ...listSubjectEvidence(subjects).filter(({ link }) => topicIds.has(link.id)),
+            ...listSubjectEvidence(tokens).filter(({ link }) => topicIds.has(link.id)),
         ]),
     );
     const hasFirstAid = links.some(({ link }) => link.id === FIRST_AID_TOPIC_ID);
     return hasFirstAid ? links : [...links, createDefaultLink(FIRST_AID_TOPIC_ID)];
 }
 
-function findQuestionLinks({ signs, subjects, cues, tokens }: MessageAnalysis): ScoredLink[] {
+function findQuestionLinks({ signs, cues, tokens }: MessageAnalysis): ScoredLink[] {
     const phraseEvidence = [
-        ...listSubjectEvidence(subjects),
+        ...listSubjectEvidence(tokens),
         ...listSignEvidence(signs.filter(({ meaning }) => meaning.severity !== 'mild')),
     ];
     const phrasePoints = getBestPoints(rankLinks(phraseEvidence));

@@ -1,8 +1,7 @@
 import type { TextProps as NativeTextProps } from 'react-native';
 import { Text as NativeText } from 'react-native';
 import type { ColorName, TextVariant } from '../../theme';
-import { fontFamilies, useColors } from '../../theme';
-import { styles } from './style';
+import { useColorStyles, variantStyles, weightStyles } from './style';
 
 /** Display sizes are already large; doubling them would break single words across lines. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -14,20 +13,20 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 export interface TextProps extends NativeTextProps {
     variant?: TextVariant;
     color?: ColorName;
-    weight?: keyof typeof fontFamilies;
+    weight?: keyof typeof weightStyles;
 }
 
 export function Text({ variant = 'body', color = 'text', weight, style, ...props }: TextProps) {
-    const colors = useColors();
+    const colorStyles = useColorStyles();
 
     return (
         <NativeText
             maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
             {...props}
             style={[
-                styles[variant],
-                { color: colors[color] },
-                weight && { fontFamily: fontFamilies[weight] },
+                variantStyles[variant],
+                colorStyles[color],
+                weight && weightStyles[weight],
                 style,
             ]}
         />

@@ -1,6 +1,6 @@
 import { routes } from '@puncak/core';
 import { useIsFocused } from '@react-navigation/native';
-import { use, useEffect, useMemo, useState } from 'react';
+import { memo, use, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon/Icon';
 import type { RouteMapProps } from '../../components/RouteMap/types';
@@ -73,7 +73,11 @@ interface AdaptiveMapProps extends Pick<RouteMapProps, 'ref' | 'route' | 'positi
 }
 
 /** The base map when it is usable, otherwise the SVG map with a notice. */
-export function AdaptiveMap({ paddingTop, paddingBottom, ...props }: AdaptiveMapProps) {
+export const AdaptiveMap = memo(function AdaptiveMap({
+    paddingTop,
+    paddingBottom,
+    ...props
+}: AdaptiveMapProps) {
     const BaseMap = use(MapProvider);
     const isOffline = useAppSelector(selectIsOffline);
     const isFocused = useIsFocused();
@@ -93,4 +97,4 @@ export function AdaptiveMap({ paddingTop, paddingBottom, ...props }: AdaptiveMap
     }
     // On Android, overlays removed while the map is detached reappear.
     return isFocused ? <BaseMapWithTimeout {...mapProps} BaseMap={BaseMap} /> : null;
-}
+});

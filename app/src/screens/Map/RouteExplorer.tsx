@@ -30,9 +30,9 @@ export function RouteExplorer({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const mapRef = useRef<RouteMapHandle>(null);
-    const [route, showRoute] = useShownRoute(preferredRouteId);
-    // The menu closes and the panel updates first; the map is drawn in the following render.
-    const mapRoute = useDeferredValue(route);
+    const [selectedRoute, showRoute] = useShownRoute(preferredRouteId);
+    // The menu closes first; the map and the panel change together in the following render.
+    const route = useDeferredValue(selectedRoute);
     const location = useLocation();
     const [panelHeight, setPanelHeight] = useState(0);
     const [cursorKm, setCursorKm] = useResettingState<number>(route.id);
@@ -45,7 +45,7 @@ export function RouteExplorer({
         <View style={styles.screen}>
             <AdaptiveMap
                 ref={mapRef}
-                route={mapRoute}
+                route={route}
                 position={location.position}
                 cursor={cursor}
                 paddingTop={headerTop + HEADER_HEIGHT}
@@ -55,7 +55,7 @@ export function RouteExplorer({
                 {hasBackButton && <BackButton variant="primary" />}
                 <SosButton variant="call" params={{ routeId: route.id }} />
                 <RoutePicker
-                    route={route}
+                    route={selectedRoute}
                     menuTop={headerTop + HEADER_HEIGHT + spacing.sm}
                     onSelect={showRoute}
                 />

@@ -1,5 +1,5 @@
 import type { Route, RoutePoint } from '@puncak/core';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -24,7 +24,7 @@ interface RoutePanelProps {
     onHeightChange: (height: number) => void;
 }
 
-export function RoutePanel(props: RoutePanelProps) {
+export const RoutePanel = memo(function RoutePanel(props: RoutePanelProps) {
     const { route, cursor, onCursorChange, bottomInset, onHeightChange } = props;
     const styles = useStyles();
     const { height: windowHeight } = useWindowDimensions();
@@ -78,4 +78,4 @@ export function RoutePanel(props: RoutePanelProps) {
             </Animated.View>
         </View>
     );
-}
+});
