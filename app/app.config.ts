@@ -18,7 +18,15 @@ const config: ExpoConfig = {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
-    ios: { bundleIdentifier: APPLICATION_ID },
+    ios: {
+        bundleIdentifier: APPLICATION_ID,
+        infoPlist: {
+            NSAppTransportSecurity: {
+                NSAllowsArbitraryLoads: false,
+                NSAllowsLocalNetworking: true,
+            },
+        },
+    },
     android: {
         package: APPLICATION_ID,
         allowBackup: false,
@@ -27,6 +35,7 @@ const config: ExpoConfig = {
             backgroundColor: '#1A3440',
         },
         blockedPermissions: [
+            'android.permission.SYSTEM_ALERT_WINDOW',
             'android.permission.READ_EXTERNAL_STORAGE',
             'android.permission.WRITE_EXTERNAL_STORAGE',
         ],

@@ -109,3 +109,25 @@ test('storage faults', async ({ page }) => {
     await planTrip(page);
     await captureState(page, 'save-failed');
 });
+
+test('a past trip whose route is gone', async ({ page }) => {
+    await openPreview(page);
+    await planTrip(page);
+    await page.evaluate(() => {
+        const key = Object.keys(localStorage).find((name) => name.startsWith('trip/'));
+        localStorage[key] = localStorage[key].replace('prau-patak-banteng', 'prau-removed');
+    });
+    await openPreview(page, {}, new Date('2027-08-01T02:00:00Z'));
+    await captureState(page, 'home-past');
+    await pressButton(page, /Prau/);
+    await captureState(page, 'trip-missing-route');
+});
+
+test('deleting all data', async ({ page }) => {
+    await openPreview(page);
+    await pressButton(page, 'Settings');
+    await pressButton(page, 'Delete all my data');
+    await captureState(page, 'settings-delete');
+    await pressButton(page, 'Delete everything');
+    await captureState(page, 'settings-deleted', getButton(page, 'Delete all my data'));
+});

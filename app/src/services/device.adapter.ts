@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import * as Haptics from 'expo-haptics';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { sendSMSAsync } from 'expo-sms';
 import { Linking, Share } from 'react-native';
 import type { DeviceService } from './device.service';
@@ -18,13 +18,9 @@ export function createDeviceService(): DeviceService {
         async copyText(text) {
             await setStringAsync(text);
         },
-        playHaptic(kind) {
-            const feedback =
-                kind === 'tick'
-                    ? Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)
-                    : Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+        playHaptic() {
             // A device without a vibration motor rejects; the visual feedback remains.
-            feedback.catch(() => undefined);
+            impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
         },
     };
 }

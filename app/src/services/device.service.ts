@@ -5,6 +5,6 @@ export interface DeviceService {
     shareText(text: string): Promise<void>;
     composeSms(recipients: string[], text: string): Promise<void>;
     copyText(text: string): Promise<void>;
-    /** Never rejects. */
-    playHaptic(kind: 'tick' | 'success'): void;
+    /** A light impact; never throws. */
+    playHaptic(): void;
 }

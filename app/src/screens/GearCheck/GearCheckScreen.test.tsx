@@ -76,6 +76,14 @@ it('keeps a typed name when the sheet is dismissed', async () => {
     expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Inha');
 });
 
+it('plays a haptic on a tick', async () => {
+    const { device } = await renderGearCheck(0);
+
+    await pressControl('checkbox', 'Whistle');
+
+    expect(device.playHaptic).toHaveBeenCalledTimes(1);
+});
+
 it('deletes a custom item', async () => {
     await renderGearCheck(0);
     await addEssential('Inhaler');

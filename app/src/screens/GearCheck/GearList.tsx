@@ -1,4 +1,4 @@
-import type { CustomGearItem } from '@puncak/core';
+import type { CustomGearItem, GearItem } from '@puncak/core';
 import { gearItems } from '@puncak/core';
 import { ListCard } from '../../components/Card/ListCard';
 import { GearImage } from '../../components/ContentImage/GearImage';
@@ -24,47 +24,55 @@ export function GearList({ tripId }: { tripId: string }) {
         (state) => selectTrip(state, tripId)?.gear.customItems ?? NO_ITEMS,
     );
 
+    function renderCustomRow(item: CustomGearItem) {
+        return (
+            <GearRow
+                key={item.id}
+                tripId={tripId}
+                item={item}
+                summary="Your own item"
+                image={<IconTile icon="tag-outline" tone="neutral" size={IMAGE_SIZE} />}
+                action={
+                    <IconButton
+                        icon="trash-can-outline"
+                        label={`Delete ${item.name}`}
+                        variant="plain"
+                        onPress={() => dispatch(customItemDeleted({ tripId, itemId: item.id }))}
+                    />
+                }
+            />
+        );
+    }
+
+    function renderCatalogueRow(item: GearItem) {
+        return (
+            <GearRow
+                key={item.id}
+                tripId={tripId}
+                item={item}
+                summary={item.summary}
+                neededReason={neededReasons[item.id]}
+                image={<GearImage item={item} style={styles.image} />}
+                action={
+                    <IconButton
+                        icon="information-outline"
+                        label={`About ${item.name}`}
+                        variant="plain"
+                        onPress={() => openContent({ type: 'gear', id: item.id })}
+                    />
+                }
+            />
+        );
+    }
+
     function renderGroup(isEssential: boolean) {
-        const customRows = customItems
-            .filter((item) => item.essential === isEssential)
-            .map((item) => (
-                <GearRow
-                    key={item.id}
-                    tripId={tripId}
-                    item={item}
-                    summary="Your own item"
-                    image={<IconTile icon="tag-outline" tone="neutral" size={IMAGE_SIZE} />}
-                    action={
-                        <IconButton
-                            icon="trash-can-outline"
-                            label={`Delete ${item.name}`}
-                            variant="plain"
-                            onPress={() => dispatch(customItemDeleted({ tripId, itemId: item.id }))}
-                        />
-                    }
-                />
-            ));
-        const catalogueRows = gearItems
-            .filter((item) => item.essential === isEssential)
-            .map((item) => (
-                <GearRow
-                    key={item.id}
-                    tripId={tripId}
-                    item={item}
-                    summary={item.summary}
-                    neededReason={neededReasons[item.id]}
-                    image={<GearImage item={item} style={styles.image} />}
-                    action={
-                        <IconButton
-                            icon="information-outline"
-                            label={`About ${item.name}`}
-                            variant="plain"
-                            onPress={() => openContent({ type: 'gear', id: item.id })}
-                        />
-                    }
-                />
-            ));
-        return <ListCard>{[...customRows, ...catalogueRows]}</ListCard>;
+        const isInGroup = (item: { essential: boolean }) => item.essential === isEssential;
+        return (
+            <ListCard>
+                {customItems.filter(isInGroup).map(renderCustomRow)}
+                {gearItems.filter(isInGroup).map(renderCatalogueRow)}
+            </ListCard>
+        );
     }
 
     return (

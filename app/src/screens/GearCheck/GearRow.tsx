@@ -27,7 +27,7 @@ export function GearRow({ tripId, item, summary, neededReason, image, action }: 
     const description = neededReason ? `Needed · ${neededReason}` : summary;
 
     function handleToggle() {
-        device.playHaptic('tick');
+        device.playHaptic();
         dispatch(gearItemToggled({ tripId, itemId: item.id }));
     }
 
