@@ -52,6 +52,20 @@ describe('launch', () => {
         expect(screen.getByText('1 saved item could not be opened')).toBeOnTheScreen();
     });
 
+    it('mounts only Home at first', async () => {
+        await renderApp();
+
+        expect(screen.queryByText('Ask before you climb', { hidden: true })).toBeNull();
+    });
+
+    it('mounts the other tabs in the background', async () => {
+        await renderApp();
+
+        await advanceTime(4_500);
+
+        expect(screen.getByText('Ask before you climb', { hidden: true })).toBeTruthy();
+    });
+
     it('can be retried when storage fails to open', async () => {
         const services = createTestServices();
         jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions, FlatList } from 'react-native';
 import { pressButton, pressControl, pressTab, renderApp } from '../../../test/renderApp';
+import { GearCatalogueScreen } from './GearCatalogueScreen';
 
 const CARD_SUBTITLE = /^(Essential|Optional) · /;
 
@@ -51,6 +52,7 @@ it.each([
     ({ fontScale, expectedColumnCount }) => {
         setFontScale(fontScale);
 
-        expect(screen.UNSAFE_getByType(FlatList).props.numColumns).toBe(expectedColumnCount);
+        const list = screen.UNSAFE_getByType(GearCatalogueScreen).findByType(FlatList);
+        expect(list.props.numColumns).toBe(expectedColumnCount);
     },
 );
