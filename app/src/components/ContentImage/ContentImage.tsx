@@ -9,5 +9,7 @@ interface ContentImageProps extends Omit<ImageProps, 'source'> {
 
 /** Decorative: the text beside an illustration names its subject. */
 export function ContentImage({ imageUrl, ...props }: ContentImageProps) {
-    return <Image aria-hidden alt="" source={imageSources[imageUrl]} {...props} />;
+    return (
+        <Image aria-hidden alt="" draggable={false} source={imageSources[imageUrl]} {...props} />
+    );
 }
