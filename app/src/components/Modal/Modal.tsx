@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import NativeModal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -22,6 +23,15 @@ export function Modal({ label, position, isVisible, onClose, children }: ModalPr
     const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const isSliding = !useReducedMotion() && position === 'bottom';
+
+    // Most modals are never opened, and a mounted one registers listeners even while hidden.
+    const [hasOpened, setHasOpened] = useState(isVisible);
+    if (isVisible && !hasOpened) {
+        setHasOpened(true);
+    }
+    if (!hasOpened) {
+        return null;
+    }
 
     return (
         <NativeModal
