@@ -44,7 +44,9 @@ it('opens related gear', async () => {
 it('opens a related topic', async () => {
     await pressButton(/^Packing/);
 
-    expect(screen.getByRole('heading', { name: 'The ten essentials' })).toBeOnTheScreen();
+    expect(
+        screen.getByRole('heading', { name: 'What to pack: the ten essentials' }),
+    ).toBeOnTheScreen();
 });
 
 it('returns from a related topic to the article that linked to it', async () => {
