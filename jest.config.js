@@ -1,3 +1,6 @@
+// Tests of other device time zones mock the offset; the rest must not depend on the machine's.
+process.env.TZ = 'UTC';
+
 const TRANSFORMED_PACKAGES = [
     '(jest-)?react-native',
     '@react-native',
