@@ -1,3 +1,4 @@
 export * from './catalog';
 export * from './readingTime';
 export * from './types';
+export * from './mountainConditions';

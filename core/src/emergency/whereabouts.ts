@@ -1,6 +1,6 @@
 import { getMountain } from '../content';
 import type { Coordinate, Route } from '../content';
-import { findNearestCheckpoint, formatDistance } from '../route';
+import { AT_CHECKPOINT_DISTANCE_M, findNearestCheckpoint, formatDistance } from '../route';
 import type { NearestCheckpoint } from '../route';
 import { formatCount } from '../text';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
@@ -9,7 +9,6 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 const MAX_OFF_ROUTE_DISTANCE_M = 3000;
 /** A less accurate fix can be nearest to the wrong checkpoint. */
 const MAX_ACCURACY_RADIUS_M = 300;
-const AT_CHECKPOINT_DISTANCE_M = 30;
 const OUTDATED_FIX_AGE_MS = 5 * MINUTE_MS;
 
 export interface PositionFix extends Coordinate {

@@ -1,4 +1,4 @@
-import { getStartOfDay, getUtcOffsetMinutes, MINUTE_MS } from '../time';
+import { getMountainDate, getStartOfDay, getUtcOffsetMinutes, MINUTE_MS } from '../time';
 import type { CalendarDate } from '../time';
 import { getElement } from './getElement';
 import { getPermittedNightCount, listOvernightOptions } from './overnightSites';
@@ -12,7 +12,7 @@ import {
     TOP_STOP_MINUTES,
 } from './startTimes';
 import type { DayContext } from './startTimes';
-import { countDarkMinutes, getDaylight, getMountainDate } from './sunTimes';
+import { countDarkMinutes, getDaylight } from './sunTimes';
 import { resetScheduleForRoute } from './tripSchedule';
 import type { TripSchedule } from './tripSchedule';
 import type { Itinerary, ItineraryDay, ItineraryInput, TopStop, Waypoint } from './types';

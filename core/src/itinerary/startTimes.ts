@@ -1,7 +1,15 @@
 import type { Mountain } from '../content';
-import { addDays, DAY_MS, getStartOfDay, getUtcOffsetMinutes, HOUR_MS, MINUTE_MS } from '../time';
+import {
+    addDays,
+    DAY_MS,
+    getMountainDate,
+    getStartOfDay,
+    getUtcOffsetMinutes,
+    HOUR_MS,
+    MINUTE_MS,
+} from '../time';
 import type { CalendarDate } from '../time';
-import { getDaylight, getMountainDate } from './sunTimes';
+import { getDaylight } from './sunTimes';
 import { MINUTES_PER_DAY } from './tripSchedule';
 import type { DaySpan, Waypoint } from './types';
 import { getTop, getWalkingMinutes, isSummitDay } from './waypoints';

@@ -1,13 +1,6 @@
 import { getTimes } from 'suncalc';
 import type { Coordinate, Mountain } from '../content';
-import {
-    addDays,
-    getStartOfDay,
-    getUtcOffsetMinutes,
-    HOUR_MS,
-    MINUTE_MS,
-    toCalendarDate,
-} from '../time';
+import { addDays, getMountainDate, getStartOfDay, HOUR_MS, MINUTE_MS } from '../time';
 import type { CalendarDate } from '../time';
 import type { Daylight } from './types';
 
@@ -33,10 +26,6 @@ function roundToMinute(time: Date): number {
 export function getDaylight({ lat, lon }: Mountain, date: CalendarDate): Daylight {
     const { sunrise, sunset } = calculateSunTimes({ lat, lon, date });
     return { sunriseTimestamp: roundToMinute(sunrise), sunsetTimestamp: roundToMinute(sunset) };
-}
-
-export function getMountainDate({ timeZone }: Mountain, timestamp: number): CalendarDate {
-    return toCalendarDate(timestamp, getUtcOffsetMinutes(timeZone));
 }
 
 /** Counts the minutes between the two timestamps that fall between sunset and sunrise. */

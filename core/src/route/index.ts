@@ -1,5 +1,6 @@
 export * from './checkpointMinutes';
 export * from './distance';
+export * from './formatRoute';
 export * from './geometry';
 export * from './hikingTime';
 export * from './labelPlacement';

@@ -4,6 +4,8 @@ import { measureDistanceToSegment } from './geometry';
 import { projectToMeters, toCoordinate } from './projection';
 import { getRouteLines } from './routeShape';
 
+/** Within GPS error of a checkpoint. */
+export const AT_CHECKPOINT_DISTANCE_M = 30;
 /** An overview line strays up to 900 m from the trail; the rest allows for GPS error. */
 const OVERVIEW_TOLERANCE_M = 1000;
 const TRACK_TOLERANCE_M = 150;

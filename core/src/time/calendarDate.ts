@@ -18,6 +18,13 @@ export function getDeviceDate(timestamp: number): CalendarDate {
     return toCalendarDate(timestamp, getDeviceUtcOffsetMinutes(timestamp));
 }
 
+export function getMountainDate(
+    { timeZone }: { timeZone: TimeZone },
+    timestamp: number,
+): CalendarDate {
+    return toCalendarDate(timestamp, getUtcOffsetMinutes(timeZone));
+}
+
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
     return toCalendarDate(getStartOfDay(date, 0) + dayCount * DAY_MS, 0);
 }

@@ -1,5 +1,6 @@
+import { getMountainDate } from '../time';
 import type { Mountain } from '../content';
-import { getDaylight, getMountainDate } from '../itinerary/sunTimes';
+import { getDaylight } from '../itinerary/sunTimes';
 
 /** Whether `timestamp` (epoch milliseconds) is between sunset and sunrise at `mountain`. */
 export function isNight(mountain: Mountain, timestamp: number): boolean {

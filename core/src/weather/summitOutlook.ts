@@ -1,4 +1,4 @@
-import { getUtcOffsetMinutes, toCalendarDate } from '../time';
+import { getMountainDate } from '../time';
 import type { TimeZone } from '../time';
 import { isForecastFresh } from './cacheAge';
 import type { DailyForecast, SummitWeather } from './schemas';
@@ -20,7 +20,7 @@ export function getSummitOutlook(
     now: number,
     timeZone: TimeZone,
 ): SummitOutlook {
-    const today = toCalendarDate(now, getUtcOffsetMinutes(timeZone));
+    const today = getMountainDate({ timeZone }, now);
     const remainingDays = weather.days.filter(({ date }) => date >= today);
     if (isForecastFresh(fetchedAt, now)) {
         return { current: weather.current, days: remainingDays.slice(-OUTLOOK_DAY_COUNT) };

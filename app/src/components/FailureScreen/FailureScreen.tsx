@@ -1,3 +1,4 @@
+import { SEARCH_AND_RESCUE_NUMBER } from '@puncak/core';
 import { View } from 'react-native';
 import { Button } from '../Button/Button';
 import { CallButton } from '../Button/CallButton';
@@ -18,7 +19,10 @@ export function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
             <View style={styles.centered}>
                 <EmptyState icon="alert-outline" tone="warning" title={title} message={message}>
                     <Button label="Try again" onPress={onRetry} />
-                    <CallButton phoneNumber="115" label="Call 115 · Search and rescue" />
+                    <CallButton
+                        phoneNumber={SEARCH_AND_RESCUE_NUMBER}
+                        label={`Call ${SEARCH_AND_RESCUE_NUMBER} · Search and rescue`}
+                    />
                 </EmptyState>
             </View>
         </Screen>

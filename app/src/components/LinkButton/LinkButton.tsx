@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { View } from 'react-native';
-import { useServices } from '../../providers/ServicesProvider';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { Button } from '../Button/Button';
-import { Text } from '../Text/Text';
+import { LinkError } from './LinkError';
 import { styles } from './style';
 
 /** Opens `url` in the browser, or shows the address if the device cannot. */
 export function LinkButton({ label, url }: { label: string; url: string }) {
-    const { device } = useServices();
-    const [hasFailed, setHasFailed] = useState(false);
+    const { openUrl, failedUrl } = useOpenUrl();
 
     return (
         <View style={styles.container}>
@@ -17,13 +15,9 @@ export function LinkButton({ label, url }: { label: string; url: string }) {
                 variant="text"
                 label={label}
                 trailingIcon="open-in-new"
-                onPress={() => device.openUrl(url).catch(() => setHasFailed(true))}
+                onPress={() => openUrl(url)}
             />
-            {hasFailed && (
-                <Text role="alert" selectable variant="secondary" color="danger">
-                    {`The link did not open. Visit ${url}`}
-                </Text>
-            )}
+            {failedUrl !== null && <LinkError url={failedUrl} />}
         </View>
     );
 }

@@ -1,5 +1,5 @@
 import type { Route } from '@puncak/core';
-import { estimateHikingMinutes, formatDuration, formatKilometers } from '@puncak/core';
+import { formatDistanceAndTime } from '@puncak/core';
 import { View } from 'react-native';
 import { Checkbox } from '../Checkbox/Checkbox';
 import { Text } from '../Text/Text';
@@ -28,7 +28,7 @@ export function RouteOption({ route, isSelected, onPress }: RouteOptionProps) {
                     {route.name}
                 </Text>
                 <Text variant="secondary" color={isSelected ? 'text' : 'textSecondary'}>
-                    {`${formatKilometers(route.distanceKm)} · ${formatDuration(estimateHikingMinutes(route))}`}
+                    {formatDistanceAndTime(route)}
                 </Text>
             </View>
         </TouchableRow>

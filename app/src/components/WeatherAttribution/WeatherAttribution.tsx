@@ -1,45 +1,32 @@
-import { useState } from 'react';
 import { View } from 'react-native';
-import { useServices } from '../../providers/ServicesProvider';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { LinkError } from '../LinkButton/LinkError';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { styles } from './style';
 
+export const WEATHER_PROVIDER_URL = 'https://open-meteo.com/';
+export const WEATHER_LICENSE_URL = 'https://creativecommons.org/licenses/by/4.0/';
+
 const LINKS = [
-    { label: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' },
-    { label: 'CC BY 4.0', url: 'https://creativecommons.org/licenses/by/4.0/' },
+    { label: 'Weather data by Open-Meteo.com', url: WEATHER_PROVIDER_URL },
+    { label: 'CC BY 4.0', url: WEATHER_LICENSE_URL },
 ];
 
 /** The data licence requires these links beside every weather display. */
 export function WeatherAttribution() {
-    const { device } = useServices();
-    const [failedUrl, setFailedUrl] = useState<string | null>(null);
+    const { openUrl, failedUrl } = useOpenUrl();
 
     return (
         <View style={styles.row}>
             {LINKS.map(({ label, url }) => (
-                <Touchable
-                    key={url}
-                    role="link"
-                    onPress={() => device.openUrl(url).catch(() => setFailedUrl(url))}
-                    style={styles.link}
-                >
+                <Touchable key={url} role="link" onPress={() => openUrl(url)} style={styles.link}>
                     <Text variant="caption" color="textSecondary" style={styles.label}>
                         {label}
                     </Text>
                 </Touchable>
             ))}
-            {failedUrl !== null && (
-                <Text
-                    role="alert"
-                    selectable
-                    variant="secondary"
-                    color="danger"
-                    style={styles.error}
-                >
-                    {`The link did not open. Visit ${failedUrl}`}
-                </Text>
-            )}
+            {failedUrl !== null && <LinkError url={failedUrl} style={styles.error} />}
         </View>
     );
 }

@@ -1,5 +1,5 @@
 import type { EmergencyDetails } from '@puncak/core';
-import { getMountain, getUtcOffsetMinutes, toCalendarDate } from '@puncak/core';
+import { getMountain, getMountainDate } from '@puncak/core';
 import { useNow } from '../../hooks/useNow';
 import type { RootStackParamList } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
@@ -14,7 +14,7 @@ function selectTripInProgress(state: RootState, now: number) {
     if (!trip) {
         return undefined;
     }
-    const today = toCalendarDate(now, getUtcOffsetMinutes(getMountain(trip.mountainId).timeZone));
+    const today = getMountainDate(getMountain(trip.mountainId), now);
     return trip.date <= today ? trip : undefined;
 }
 

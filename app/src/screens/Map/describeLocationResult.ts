@@ -1,10 +1,12 @@
 import type { Route } from '@puncak/core';
-import { describeCheckpoint, findNearestCheckpoint, formatDistance } from '@puncak/core';
+import {
+    AT_CHECKPOINT_DISTANCE_M,
+    describeCheckpoint,
+    findNearestCheckpoint,
+    formatDistance,
+} from '@puncak/core';
 import type { IconName } from '../../components/Icon/Icon';
 import type { LocationResult } from '../../hooks/useLocation';
-
-/** Within GPS error of a checkpoint. */
-const AT_CHECKPOINT_DISTANCE_M = 30;
 
 export interface LocationMessage {
     icon: IconName;

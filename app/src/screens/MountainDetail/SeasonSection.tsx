@@ -1,5 +1,5 @@
 import type { Mountain } from '@puncak/core';
-import { formatMonth } from '@puncak/core';
+import { formatMonth, isInSeason } from '@puncak/core';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge/Badge';
 import { BulletList } from '../../components/BulletList/BulletList';
@@ -12,11 +12,11 @@ import { styles } from './style';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
-function getMonthTone({ season, usualClosureMonths }: Mountain, month: number) {
-    if (usualClosureMonths.includes(month)) {
+function getMonthTone(mountain: Mountain, month: number) {
+    if (mountain.usualClosureMonths.includes(month)) {
         return 'danger';
     }
-    return month >= season.fromMonth && month <= season.toMonth ? 'action' : 'neutral';
+    return isInSeason(mountain, month) ? 'action' : 'neutral';
 }
 
 export function SeasonSection({ mountain }: { mountain: Mountain }) {

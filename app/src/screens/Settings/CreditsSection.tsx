@@ -2,6 +2,10 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { LinkButton } from '../../components/LinkButton/LinkButton';
 import { Text } from '../../components/Text/Text';
+import {
+    WEATHER_LICENSE_URL,
+    WEATHER_PROVIDER_URL,
+} from '../../components/WeatherAttribution/WeatherAttribution';
 
 export function CreditsSection() {
     return (
@@ -19,11 +23,8 @@ export function CreditsSection() {
                 Pictogrammers (Apache 2.0).
             </Text>
             <View>
-                <LinkButton label="Weather data by Open-Meteo.com" url="https://open-meteo.com/" />
-                <LinkButton
-                    label="Weather licence: CC BY 4.0"
-                    url="https://creativecommons.org/licenses/by/4.0/"
-                />
+                <LinkButton label="Weather data by Open-Meteo.com" url={WEATHER_PROVIDER_URL} />
+                <LinkButton label="Weather licence: CC BY 4.0" url={WEATHER_LICENSE_URL} />
             </View>
         </Card>
     );

@@ -1,5 +1,4 @@
-import { countDaysBetween, DAY_MS } from '../../time';
-import { getMountainDate } from '../sunTimes';
+import { countDaysBetween, DAY_MS, getMountainDate } from '../../time';
 import type { WarningRule } from './types';
 
 const MAX_HEALTH_CHECK_AGE_DAYS = 7;

@@ -1,11 +1,8 @@
+import { isInSeason, RAISED_ALERT_LEVEL, VOLCANO_STATUS_URL } from '../../content';
 import { formatMeters } from '../../text';
-import { formatDate, formatMonth, getMonth } from '../../time';
+import { formatDate, formatMonth, getMonth, getMountainDate } from '../../time';
 import { isAboveSleepLimit, MAX_SLEEP_ELEVATION_M } from '../overnightSites';
-import { getMountainDate } from '../sunTimes';
 import type { WarningContext, WarningRule } from './types';
-
-const VOLCANO_STATUS_URL = 'https://magma.esdm.go.id';
-const RAISED_ALERT_LEVEL = 2;
 
 function listTripMonths({ mountain, itinerary }: WarningContext): number[] {
     return [itinerary.startTimestamp, itinerary.endTimestamp].map((timestamp) =>
@@ -27,7 +24,7 @@ export const checkSeason: WarningRule = (context) => {
             target: { type: 'editPlan' },
         };
     }
-    const wetMonth = months.find((month) => month < season.fromMonth || month > season.toMonth);
+    const wetMonth = months.find((month) => !isInSeason(context.mountain, month));
     if (wetMonth === undefined) {
         return null;
     }

@@ -1,5 +1,5 @@
 import type { Route, RouteGroup } from '@puncak/core';
-import { estimateHikingMinutes, formatDuration, formatKilometers } from '@puncak/core';
+import { formatDistanceAndTime } from '@puncak/core';
 import { useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { ScrollView, View } from 'react-native';
@@ -17,7 +17,6 @@ interface RouteRowProps {
 
 function RouteRow({ route, isSelected, onPress }: RouteRowProps) {
     const styles = useStyles();
-    const duration = formatDuration(estimateHikingMinutes(route));
 
     return (
         <TouchableRow
@@ -38,7 +37,7 @@ function RouteRow({ route, isSelected, onPress }: RouteRowProps) {
                     {route.name}
                 </Text>
                 <Text variant="secondary" color={isSelected ? 'success' : 'textSecondary'}>
-                    {`${formatKilometers(route.distanceKm)} · ${duration}`}
+                    {formatDistanceAndTime(route)}
                 </Text>
             </View>
         </TouchableRow>

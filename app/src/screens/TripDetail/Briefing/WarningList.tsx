@@ -1,14 +1,13 @@
 import type { Trip, TripWarning, WarningTarget } from '@puncak/core';
 import { isForecastWarning } from '@puncak/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
+import { LinkError } from '../../../components/LinkButton/LinkError';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
-import { Text } from '../../../components/Text/Text';
 import { WarningRow } from '../../../components/WarningRow/WarningRow';
 import { WeatherAttribution } from '../../../components/WeatherAttribution/WeatherAttribution';
 import { useOpenContent } from '../../../hooks/useOpenContent';
-import { useServices } from '../../../providers/ServicesProvider';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { styles } from './style';
 
 const TRIP_SCREENS = {
@@ -26,8 +25,7 @@ interface WarningListProps {
 export function WarningList({ trip, warnings, onEditPlan }: WarningListProps) {
     const navigation = useNavigation();
     const openContent = useOpenContent();
-    const { device } = useServices();
-    const [failedUrl, setFailedUrl] = useState<string | null>(null);
+    const { openUrl, failedUrl } = useOpenUrl();
 
     function openTarget(target: WarningTarget) {
         switch (target.type) {
@@ -38,7 +36,7 @@ export function WarningList({ trip, warnings, onEditPlan }: WarningListProps) {
             case 'topic':
                 return openContent({ type: 'topic', id: target.topicId });
             case 'website':
-                return device.openUrl(target.url).catch(() => setFailedUrl(target.url));
+                return openUrl(target.url);
             default:
                 return navigation.navigate(TRIP_SCREENS[target.type], { tripId: trip.id });
         }
@@ -57,11 +55,7 @@ export function WarningList({ trip, warnings, onEditPlan }: WarningListProps) {
                         onPress={() => openTarget(warning.target)}
                     />
                 ))}
-                {failedUrl !== null && (
-                    <Text role="alert" selectable variant="secondary" color="danger">
-                        {`The link did not open. Visit ${failedUrl}`}
-                    </Text>
-                )}
+                {failedUrl !== null && <LinkError url={failedUrl} />}
             </View>
             {warnings.some(isForecastWarning) && <WeatherAttribution />}
         </>
